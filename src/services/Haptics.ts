@@ -1,0 +1,4 @@
+export interface Haptics {
+  playTick(): void;
+  playSuccess(): void;
+}

@@ -1,0 +1,17 @@
+import type { FileLocation } from './FileStore';
+
+export interface PdfRequest {
+  /** A complete HTML document. Its CSS `@page` rule declares the same size and margin. */
+  html: string;
+  /** The file name without a directory or extension. */
+  fileName: string;
+  /** Page dimensions in points. */
+  pageWidth: number;
+  pageHeight: number;
+  pageMargin: number;
+}
+
+export interface PdfExporter {
+  /** Renders the PDF offline and returns its location, for `ShareSheet.shareFile`. */
+  exportPdf(request: PdfRequest): Promise<FileLocation>;
+}

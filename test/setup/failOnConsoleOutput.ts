@@ -1,0 +1,23 @@
+import { format } from 'node:util';
+
+// react-native-sortables passes dependency arrays to Reanimated hooks, for its web support.
+const IGNORED_MESSAGE = '[Reanimated] Dependencies should only be used on the web';
+
+const messages: string[] = [];
+
+// Throwing from the console method would be swallowed by React and by promise handlers.
+for (const level of ['error', 'warn'] as const) {
+  console[level] = (...values: unknown[]) => {
+    const message = format(...values);
+    if (message.startsWith(IGNORED_MESSAGE)) return;
+    messages.push(String(new Error(`console.${level}: ${message}`).stack));
+  };
+}
+
+function assertNoConsoleOutput(): void {
+  const output = messages.splice(0).join('\n\n');
+  if (output !== '') throw new Error(`Unexpected console output:\n${output}`);
+}
+
+afterEach(assertNoConsoleOutput);
+afterAll(assertNoConsoleOutput);

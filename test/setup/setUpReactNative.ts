@@ -1,0 +1,27 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
+
+import { cleanup, configure } from '@testing-library/react-native';
+import { AppState, Dimensions } from 'react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual<object>('./bottomSheetMock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+
+// The automatic cleanup yields to the event loop first, where a timer can update state outside act().
+afterEach(cleanup);
+
+beforeEach(() => {
+  // React Native's mock describes a 750-point window with 200% text.
+  const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  Dimensions.set({ window: phone, screen: phone });
+  AppState.currentState = 'active';
+});

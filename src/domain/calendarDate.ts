@@ -1,0 +1,14 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { CalendarDate, Instant } from './records';
+
+/** The date of `time` in the phone's time zone. */
+export function toCalendarDate(time: Date | Instant): CalendarDate {
+  return lightFormat(new Date(time), 'yyyy-MM-dd');
+}
+
+/** The start of `date` in the phone's time zone. */
+export function parseCalendarDate(date: CalendarDate): Date {
+  return parseISO(date);
+}

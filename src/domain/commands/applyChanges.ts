@@ -1,0 +1,63 @@
+import { formatNumber } from '../formatCount';
+import { findRecord, type Library, type LocalRecordLists, updateLibrary } from '../library/library';
+import { listBooks, listChildShelves, listReadings } from '../library/queries';
+import { MAX_BOOK_COUNT, MAX_CHILD_COUNT, MAX_READING_COUNT } from '../limits';
+import type { RecordChange } from '../recordChange';
+import type { BaseRecord, Instant, RecordType } from '../records';
+import { RuleError } from '../RuleError';
+
+/** An edit is always later than the version that it was made from, whatever the clock says. */
+export function getNextUpdatedAt(previous: BaseRecord | undefined, now: Date): Instant {
+  const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : now.getTime();
+  return new Date(Math.max(now.getTime(), earliestTime)).toISOString();
+}
+
+/** Stores `changes` as pending local edits. */
+export function applyChanges(
+  library: Library,
+  changes: readonly RecordChange[],
+  now: Date,
+): Library {
+  const records: Partial<Record<RecordType, BaseRecord[]>> = {};
+  for (const { recordType, record } of changes) {
+    const updatedAt = getNextUpdatedAt(findRecord(library, recordType, record.id), now);
+    const localRecord = { ...record, updatedAt, pending: true };
+    (records[recordType] ??= []).push(localRecord);
+  }
+  // Each list holds only records of its own type, which TypeScript cannot infer from the loop.
+  return updateLibrary(library, records as LocalRecordLists);
+}
+
+export interface RecordCounts {
+  childCount: number;
+  bookCount: number;
+  readingCount: number;
+}
+
+/** Counts the records that the user can see. */
+export function countVisibleRecords(library: Library): RecordCounts {
+  const childShelves = listChildShelves(library);
+  const counts = { childCount: childShelves.length, bookCount: 0, readingCount: 0 };
+  for (const { shelf } of childShelves) {
+    const books = listBooks(library, shelf.id);
+    counts.bookCount += books.length;
+    counts.readingCount += books.reduce((sum, { id }) => sum + listReadings(library, id).length, 0);
+  }
+  return counts;
+}
+
+const RECORD_LIMITS = [
+  { countName: 'childCount', limit: MAX_CHILD_COUNT, noun: 'children' },
+  { countName: 'bookCount', limit: MAX_BOOK_COUNT, noun: 'books' },
+  { countName: 'readingCount', limit: MAX_READING_COUNT, noun: 'readings' },
+] as const;
+
+/** Refuses growth past a limit. A library that sync took past a limit can still be edited. */
+export function assertWithinRecordLimits(previous: Library, next: Library): void {
+  const counts = countVisibleRecords(next);
+  for (const { countName, limit, noun } of RECORD_LIMITS) {
+    if (counts[countName] > limit && counts[countName] > countVisibleRecords(previous)[countName]) {
+      throw new RuleError(`Oncemore holds up to ${formatNumber(limit)} ${noun} on one phone.`);
+    }
+  }
+}

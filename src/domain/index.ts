@@ -1,0 +1,3 @@
+export { matchesSearchQuery } from './bookSearch';
+export { compareTitles } from './bookSort';
+export { normalizeIsbn } from './isbn';

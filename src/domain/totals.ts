@@ -1,0 +1,41 @@
+import type { Library } from './library/library';
+import { listBooks, listExternalCounts, listReadings } from './library/queries';
+import type { Instant, Reading } from './records';
+
+/** The readings counted elsewhere for a book or a shelf: the specification's `externalOffset`. */
+export function getExternalTotal(library: Library, parentId: string): number {
+  return listExternalCounts(library, parentId).reduce((sum, entry) => sum + entry.readingCount, 0);
+}
+
+export function getBookTotal(library: Library, bookId: string): number {
+  return listReadings(library, bookId).length + getExternalTotal(library, bookId);
+}
+
+/** Includes the books that were moved back to Want to Read. */
+export function getShelfTotal(library: Library, shelfId: string): number {
+  return listBooks(library, shelfId).reduce(
+    (sum, book) => sum + getBookTotal(library, book.id),
+    getExternalTotal(library, shelfId),
+  );
+}
+
+export function getLastReadAt(library: Library, bookId: string): Instant | null {
+  return listReadings(library, bookId).reduce<Instant | null>(
+    (latest, { readAt }) => (latest === null || readAt > latest ? readAt : latest),
+    null,
+  );
+}
+
+export function getFirstReadAt(readings: readonly Reading[]): Instant | null {
+  return readings.reduce<Instant | null>(
+    (earliest, { readAt }) => (earliest === null || readAt < earliest ? readAt : earliest),
+    null,
+  );
+}
+
+/** Returns null if no reading has a mood. */
+export function getAverageMood(readings: readonly Reading[]): number | null {
+  const moods = readings.flatMap((reading) => reading.mood ?? []);
+  if (moods.length === 0) return null;
+  return moods.reduce<number>((sum, mood) => sum + mood, 0) / moods.length;
+}

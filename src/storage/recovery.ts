@@ -1,0 +1,42 @@
+import type { KeyValueStorage } from '@/services/KeyValueStorage';
+
+import { getEmptyValue, LAYOUT_VERSION_KEY, serializeChanges } from './layout';
+import type { CorruptStorage } from './loadSnapshot';
+import { LAYOUT_VERSION } from './migrations';
+import type { Snapshot } from './snapshot';
+
+/** Returns every stored value as one JSON object. A value that cannot be read is null. */
+export async function exportRawData(storage: KeyValueStorage): Promise<string> {
+  const values: Record<string, string | null> = {};
+  // Each key is read alone, because one failing value rejects a whole `getMany`.
+  for (const key of await storage.getAllKeys()) {
+    values[key] = await storage.getMany([key]).then(
+      (result) => result[key] ?? null,
+      () => null,
+    );
+  }
+  return JSON.stringify(values);
+}
+
+/**
+ * Copies the unreadable values to `quarantine/<time>/<key>`, where they stay, and only then stores
+ * `repairedSnapshot` in their place.
+ */
+export async function quarantineUnreadableValues(
+  storage: KeyValueStorage,
+  { readableSnapshot, unreadableEntries }: CorruptStorage,
+  repairedSnapshot: Snapshot,
+  now: Date,
+): Promise<void> {
+  const entries = Object.entries(unreadableEntries);
+  await storage.setMany(
+    Object.fromEntries(
+      entries.map(([key, value]) => [`quarantine/${now.toISOString()}/${key}`, value]),
+    ),
+  );
+  await storage.setMany({
+    ...Object.fromEntries(entries.map(([key]) => [key, getEmptyValue(key)])),
+    ...serializeChanges(readableSnapshot, repairedSnapshot),
+    [LAYOUT_VERSION_KEY]: String(LAYOUT_VERSION),
+  });
+}

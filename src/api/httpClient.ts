@@ -1,0 +1,59 @@
+import axios, { type AxiosInstance, type AxiosResponse, isAxiosError, isCancel } from 'axios';
+import { z } from 'zod';
+
+import type { Services } from '@/services/Services';
+
+import { ApiError, NetworkError } from './errors';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+const errorBodySchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+
+function getRetryAfterMs(response: AxiosResponse | undefined): number | null {
+  const seconds = Number(response?.headers['retry-after']);
+  return Number.isFinite(seconds) ? seconds * 1000 : null;
+}
+
+function convertError(error: unknown): unknown {
+  if (isCancel(error) || !isAxiosError(error)) return error;
+  const { response } = error;
+  const body = errorBodySchema.safeParse(response?.data);
+  if (!response || !body.success) return new NetworkError(error.message, getRetryAfterMs(response));
+  const { code, message } = body.data.error;
+  return new ApiError(response.status, code, message, getRetryAfterMs(response));
+}
+
+/**
+ * Creates the client for the Oncemore server. It sends the session token unless a request has its
+ * own `Authorization` header, and rejects with `ApiError` or `NetworkError`.
+ */
+export function createHttpClient(
+  services: Pick<Services, 'serverUrl' | 'httpAdapter' | 'tokenStore'>,
+): AxiosInstance {
+  const client = axios.create({
+    baseURL: services.serverUrl,
+    adapter: services.httpAdapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    // An absolute URL is appended to `baseURL`, so the token cannot reach another host.
+    allowAbsoluteUrls: false,
+  });
+  client.interceptors.request.use(async (request) => {
+    if (request.headers.has('Authorization')) return request;
+    const token = await services.tokenStore.getToken('session');
+    if (token !== null) request.headers.setAuthorization(`Bearer ${token}`);
+    return request;
+  });
+  client.interceptors.response.use(undefined, (error: unknown) => {
+    throw convertError(error);
+  });
+  return client;
+}
+
+/** A body that does not match `schema` did not come from this API, so it is a `NetworkError`. */
+export function parseResponse<Body>(response: AxiosResponse, schema: z.ZodType<Body>): Body {
+  const result = schema.safeParse(response.data);
+  if (result.success) return result.data;
+  throw new NetworkError(
+    `Invalid response body from ${response.config.url}: ${z.prettifyError(result.error)}`,
+  );
+}

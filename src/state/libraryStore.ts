@@ -1,0 +1,112 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { applyChanges, assertWithinRecordLimits } from '@/domain/commands/applyChanges';
+import type { Command } from '@/domain/commands/command';
+import type { ExecutedCommand } from '@/domain/commands/undoChanges';
+import type { DateFormatter } from '@/domain/dateFormatter';
+import { findShelfId } from '@/domain/library/shelfRecords';
+import type { RecordChange } from '@/domain/recordChange';
+import { RuleError } from '@/domain/RuleError';
+import type { KeyValueStorage } from '@/services/KeyValueStorage';
+import {
+  readDocument,
+  type Snapshot,
+  type StoredDocument,
+  updateDocument,
+} from '@/storage/snapshot';
+import { createSnapshotWriter } from '@/storage/snapshotWriter';
+
+import { accountDocument, canEditShelf, getShelfRole } from './sharingDocuments';
+
+export interface LibraryState extends Snapshot {
+  /** True while the state holds changes that the last write failed to store. */
+  readonly hasUnsavedChanges: boolean;
+}
+
+export interface CommandResult extends ExecutedCommand {
+  /** If false, the changes are in memory and the next write includes them. */
+  isSaved: boolean;
+}
+
+/**
+ * The phone's data. Each method changes the state synchronously and then stores the change in one
+ * transaction; a returned boolean tells whether that write succeeded.
+ */
+export interface LibraryStore extends Omit<StoreApi<LibraryState>, 'setState'> {
+  /** Runs a user action. Rejects with a `RuleError`, and changes nothing, if a rule refuses it. */
+  execute<Input>(command: Command<Input>, input: Input): Promise<CommandResult>;
+  /** Replaces the snapshot without checking a rule or marking records, as sync and restore need. */
+  write(update: (snapshot: Snapshot) => Snapshot): Promise<boolean>;
+  writeDocument<Value>(
+    document: StoredDocument<Value>,
+    update: (value: Value) => Value,
+  ): Promise<boolean>;
+  /** Stores any unsaved changes. */
+  save(): Promise<boolean>;
+}
+
+export interface LibraryStoreDependencies {
+  storage: KeyValueStorage;
+  getNow: () => Date;
+  createId: () => string;
+  dateFormatter: DateFormatter;
+}
+
+function assertPermitted(snapshot: Snapshot, change: RecordChange): void {
+  const shelfId = findShelfId(snapshot.library, change);
+  if (shelfId === undefined) return;
+  if (!canEditShelf(snapshot, shelfId)) throw new RuleError('This shelf is read-only for you.');
+  const isChildDeletion = change.recordType === 'child' && change.record.deleted;
+  if (isChildDeletion && getShelfRole(snapshot, shelfId) !== 'owner') {
+    throw new RuleError('Only the owner of this shelf can delete it.');
+  }
+}
+
+/** `initialSnapshot` is what `loadSnapshot` read from `dependencies.storage`. */
+export function createLibraryStore(
+  dependencies: LibraryStoreDependencies,
+  initialSnapshot: Snapshot,
+): LibraryStore {
+  const { storage, getNow, createId, dateFormatter } = dependencies;
+  const writeSnapshot = createSnapshotWriter(storage, initialSnapshot);
+  const store = createStore<LibraryState>(() => ({ ...initialSnapshot, hasUnsavedChanges: false }));
+  const { getState, getInitialState, subscribe } = store;
+
+  async function save(): Promise<boolean> {
+    const isSaved = await writeSnapshot(getState());
+    if (getState().hasUnsavedChanges === isSaved) store.setState({ hasUnsavedChanges: !isSaved });
+    return isSaved;
+  }
+
+  function write(update: (snapshot: Snapshot) => Snapshot): Promise<boolean> {
+    const { library, documents } = update(getState());
+    store.setState({ library, documents });
+    return save();
+  }
+
+  async function execute<Input>(command: Command<Input>, input: Input): Promise<CommandResult> {
+    const previous = getState();
+    const now = getNow();
+    const userId = readDocument(previous, accountDocument)?.userId ?? null;
+    const context = { library: previous.library, now, userId, createId, dateFormatter };
+
+    const changes = command(context, input);
+    const library = applyChanges(previous.library, changes, now);
+    const next = { library, documents: previous.documents };
+    changes.forEach((change) => assertPermitted(next, change));
+    assertWithinRecordLimits(previous.library, library);
+
+    return { previousLibrary: previous.library, changes, isSaved: await write(() => next) };
+  }
+
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+    execute,
+    write,
+    save,
+    writeDocument: (document, update) =>
+      write((snapshot) => updateDocument(snapshot, document, update)),
+  };
+}

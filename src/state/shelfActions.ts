@@ -1,0 +1,59 @@
+import {
+  addChild,
+  type ChildFields,
+  markChildDeleted,
+  setSortMode,
+} from '@/domain/commands/childCommands';
+import { eraseShelf } from '@/domain/library/shelfRecords';
+import type { Shelf, SortMode } from '@/domain/records';
+import { readDocument, type Snapshot } from '@/storage/snapshot';
+
+import type { LibraryStore } from './libraryStore';
+import { selectedShelfIdDocument, supporterSortModesDocument } from './preferences';
+import { canEditShelf, shelfConnectionsDocument } from './sharingDocuments';
+
+// Each action resolves to whether its change was stored.
+
+export function selectShelf(store: LibraryStore, shelfId: string): Promise<boolean> {
+  return store.writeDocument(selectedShelfIdDocument, () => shelfId);
+}
+
+export async function addAndSelectChild(
+  store: LibraryStore,
+  fields: ChildFields,
+): Promise<boolean> {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const { changes, isSaved } = await store.execute(addChild, { ...fields, timeZone });
+  const shelf = changes.find((change) => change.recordType === 'shelf');
+  return shelf ? selectShelf(store, shelf.record.id) : isSaved;
+}
+
+/** A shelf that has never synced is erased at once. Sync erases any other after uploading this. */
+export async function deleteChild(store: LibraryStore, shelfId: string): Promise<boolean> {
+  if (readDocument(store.getState(), shelfConnectionsDocument)[shelfId]) {
+    return (await store.execute(markChildDeleted, shelfId)).isSaved;
+  }
+  return store.write((snapshot) => ({
+    ...snapshot,
+    library: eraseShelf(snapshot.library, shelfId),
+  }));
+}
+
+export function getSortMode(snapshot: Snapshot, shelf: Shelf): SortMode {
+  if (canEditShelf(snapshot, shelf.id)) return shelf.sortMode;
+  return readDocument(snapshot, supporterSortModesDocument)[shelf.id] ?? shelf.sortMode;
+}
+
+export async function changeSortMode(
+  store: LibraryStore,
+  shelfId: string,
+  sortMode: SortMode,
+): Promise<boolean> {
+  if (canEditShelf(store.getState(), shelfId)) {
+    return (await store.execute(setSortMode, { shelfId, sortMode })).isSaved;
+  }
+  return store.writeDocument(supporterSortModesDocument, (sortModes) => ({
+    ...sortModes,
+    [shelfId]: sortMode,
+  }));
+}

@@ -1,0 +1,6 @@
+import type { BillingDependencies } from '../src/billing/module.js';
+import type { CreateStandIns } from './standIns.js';
+
+export const createBillingStandIns: CreateStandIns<BillingDependencies> = () => ({
+  dependencies: {},
+});

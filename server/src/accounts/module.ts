@@ -1,0 +1,3 @@
+import type { AreaModule } from '../modules.js';
+
+export const accountsModule: AreaModule = { routes: [], jobs: [] };

@@ -1,0 +1,26 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+
+import type { Dependencies } from './dependencies.js';
+import type { Route } from './http/defineRoute.js';
+import { ApiError, createErrorHandler } from './http/errors.js';
+import { createRequestLog } from './http/requestLog.js';
+import { routes as apiRoutes } from './modules.js';
+
+export function createApp(dependencies: Dependencies, routes: Route[] = apiRoutes): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.config.trustedProxyCount);
+  app.set('etag', false);
+  app.use(createRequestLog(dependencies.logger));
+  app.use(helmet());
+  for (const route of routes) {
+    app[route.contract.method](route.contract.path, (request, response) =>
+      route.handleRequest(dependencies, request, response),
+    );
+  }
+  app.use(() => {
+    throw new ApiError(404, 'route_not_found', 'No route matches this method and path.');
+  });
+  app.use(createErrorHandler(dependencies.logger));
+  return app;
+}

@@ -1,0 +1,9 @@
+import { Logger as WorkerLogger } from 'graphile-worker';
+import type { Logger } from 'pino';
+
+const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
+
+/** Forwards graphile-worker's messages without their metadata, which holds job payloads. */
+export function createWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level, message) => logger[PINO_LEVELS[level]](message));
+}

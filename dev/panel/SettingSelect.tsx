@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { type PreviewSettings, usePreviewSettings } from '../previewSettings';
+
+interface SettingSelectProps<Name extends keyof PreviewSettings> {
+  name: Name;
+  label: string;
+  optionLabels: Record<PreviewSettings[Name], string>;
+}
+
+export function SettingSelect<Name extends keyof PreviewSettings>({
+  name,
+  label,
+  optionLabels,
+}: SettingSelectProps<Name>): ReactNode {
+  const value = usePreviewSettings((settings) => settings[name]);
+  return (
+    <label>
+      {label}
+      <select
+        value={value}
+        onChange={(event) => usePreviewSettings.setState({ [name]: event.target.value })}
+      >
+        {Object.entries<string>(optionLabels).map(([option, optionLabel]) => (
+          <option key={option} value={option}>
+            {optionLabel}
+          </option>
+        ))}
+      </select>
+    </label>
+  );
+}

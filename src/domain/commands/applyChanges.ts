@@ -47,16 +47,22 @@ export function countVisibleRecords(library: Library): RecordCounts {
 }
 
 const RECORD_LIMITS = [
-  { countName: 'childCount', limit: MAX_CHILD_COUNT, noun: 'children' },
-  { countName: 'bookCount', limit: MAX_BOOK_COUNT, noun: 'books' },
-  { countName: 'readingCount', limit: MAX_READING_COUNT, noun: 'readings' },
+  { recordType: 'child', countName: 'childCount', limit: MAX_CHILD_COUNT, noun: 'children' },
+  { recordType: 'book', countName: 'bookCount', limit: MAX_BOOK_COUNT, noun: 'books' },
+  { recordType: 'reading', countName: 'readingCount', limit: MAX_READING_COUNT, noun: 'readings' },
 ] as const;
+
+/** Includes deleted records. It is much faster than counting the visible ones. */
+function countStoredRecords(library: Library, recordType: RecordType): number {
+  return [...library.tables[recordType].values()].reduce((sum, bucket) => sum + bucket.length, 0);
+}
 
 /** Refuses growth past a limit. A library that sync took past a limit can still be edited. */
 export function assertWithinRecordLimits(previous: Library, next: Library): void {
-  const counts = countVisibleRecords(next);
-  for (const { countName, limit, noun } of RECORD_LIMITS) {
-    if (counts[countName] > limit && counts[countName] > countVisibleRecords(previous)[countName]) {
+  for (const { recordType, countName, limit, noun } of RECORD_LIMITS) {
+    if (countStoredRecords(next, recordType) <= limit) continue;
+    const count = countVisibleRecords(next)[countName];
+    if (count > limit && count > countVisibleRecords(previous)[countName]) {
       throw new RuleError(`Oncemore holds up to ${formatNumber(limit)} ${noun} on one phone.`);
     }
   }

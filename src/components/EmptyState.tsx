@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+import type { Action } from './action';
+import { Button } from './Button';
+import { Illustration, type IllustrationName } from './illustrations/Illustration';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: Action;
+  secondaryAction?: Action;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <Illustration name={illustration} />
+      <View style={styles.text}>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text tone="secondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {(action || secondaryAction) && (
+        <View style={styles.actions}>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button {...secondaryAction} variant="tinted" />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.gutter,
+    paddingVertical: spacing.xl,
+  },
+  text: { width: '100%', maxWidth: 300, gap: spacing.sm },
+  actions: { width: '100%', maxWidth: 270, gap: 10 },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { type Control, Controller, type FieldPath, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'ref'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A TextField bound to a string field of a react-hook-form form. */
+export function FormTextField<Values extends FieldValues, Output = Values>({
+  control,
+  name,
+  error,
+  onChangeText,
+  onBlur,
+  ...textFieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          ref={field.ref}
+          value={field.value ?? ''}
+          error={fieldState.error?.message ?? error}
+          onChangeText={(text) => {
+            field.onChange(text);
+            onChangeText?.(text);
+          }}
+          onBlur={(event) => {
+            field.onBlur();
+            onBlur?.(event);
+          }}
+          {...textFieldProps}
+        />
+      )}
+    />
+  );
+}

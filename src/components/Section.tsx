@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+import { SectionCaption } from './SectionCaption';
+import { Text } from './Text';
+
+export interface SectionProps {
+  title?: string;
+  footnote?: string;
+  children: ReactNode;
+}
+
+export function Section({ title, footnote, children }: SectionProps): ReactElement {
+  return (
+    <View style={[styles.section, title ? styles.titled : null]}>
+      {title ? <SectionCaption>{title}</SectionCaption> : null}
+      {children}
+      {footnote ? <Text variant="secondary">{footnote}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  titled: { paddingTop: spacing.xs },
+});

@@ -1,0 +1,89 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type RefreshControlProps, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/tokens';
+
+import { NavigationBar, type NavigationBarProps } from './NavigationBar';
+import { useToastPlacement } from './toast/useToastPlacement';
+import { useBottomPadding } from './useBottomPadding';
+
+interface StackScreenProps extends NavigationBarProps {
+  /** Pinned above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** `list` leaves scrolling and padding to the children. */
+  body?: 'scroll' | 'list';
+  refreshControl?: ReactElement<RefreshControlProps>;
+  children: ReactNode;
+}
+
+export function StackScreen({
+  title,
+  onBack,
+  trailing,
+  footer,
+  body = 'scroll',
+  refreshControl,
+  children,
+}: StackScreenProps): ReactElement {
+  const styles = useStyles();
+  const safeAreaStyle = { paddingTop: useSafeAreaInsets().top };
+  const bottomPadding = useBottomPadding();
+  const bottomPaddingStyle = { paddingBottom: bottomPadding };
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  // The keyboard covers the safe area, so the footer gives up that part of its padding.
+  const keyboardOverlap = bottomPadding - spacing.md;
+  useToastPlacement('bottom', Math.max(footerHeight, bottomPadding));
+
+  return (
+    <View style={[styles.screen, safeAreaStyle]}>
+      {title || onBack || trailing ? (
+        <NavigationBar title={title} onBack={onBack} trailing={trailing} />
+      ) : null}
+      {body === 'scroll' ? (
+        <KeyboardAwareScrollView
+          bottomOffset={Math.max(footerHeight - keyboardOverlap, 0) + spacing.xxl}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          style={styles.body}
+          contentContainerStyle={[styles.content, !footer && bottomPaddingStyle]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: keyboardOverlap }}>
+          <View
+            onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, bottomPaddingStyle]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    backgroundColor: colors.background,
+  },
+}));

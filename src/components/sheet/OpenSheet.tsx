@@ -1,0 +1,162 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+} from '@gorhom/bottom-sheet';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import {
+  type ReactElement,
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { durations, spacing } from '@/theme/tokens';
+import { ThemeContext, useTheme } from '@/theme/useTheme';
+
+import { ConfirmDialog } from '../ConfirmDialog';
+import { useToastPlacement } from '../toast/useToastPlacement';
+import { SheetBackground } from './SheetBackground';
+import { RegisterSheetContext } from './sheetContexts';
+import { type SheetContent, SheetFrame } from './SheetFrame';
+
+export interface OpenSheetProps extends SheetContent {
+  /** Called when the user closes the sheet. The caller then unmounts it or clears `isOpen`. */
+  onClose: () => void;
+  /** Asks for confirmation before closing. */
+  isDirty?: boolean;
+}
+
+const ANIMATION_CONFIG = { duration: durations.slow, easing: Easing.out(Easing.cubic) };
+
+/** The snap point that the opening animation heads for until the content has been measured. */
+const ESTIMATED_HEIGHT = 240;
+
+export function OpenSheet({ onClose, isDirty = false, ...content }: OpenSheetProps): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const registerSheet = useContext(RegisterSheetContext);
+  const topInset = useSafeAreaInsets().top + spacing.sm;
+  const sheetId = useId();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const [height, setHeight] = useState(ESTIMATED_HEIGHT);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const snapPoints = useMemo(() => [height], [height]);
+  useToastPlacement('top', topInset);
+
+  useEffect(() => {
+    if (!registerSheet) {
+      throw new Error('Sheet must be rendered inside a SheetProvider.');
+    }
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return registerSheet(sheetId);
+  }, [registerSheet, sheetId]);
+
+  function requestClose(): void {
+    if (isDirty) {
+      setIsConfirmingDiscard(true);
+    } else {
+      onClose();
+    }
+  }
+
+  // Also fires after the closing animation of an unmounted sheet, when another may be open.
+  function handleDismiss(): void {
+    if (modalRef.current) {
+      onClose();
+    }
+  }
+
+  // The latest listener runs first, so subscribing once per sheet makes Back close the top one.
+  const handleBackPress = useEffectEvent(() => {
+    requestClose();
+    return true;
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        pressBehavior={isDirty ? 0 : 'close'}
+        onPress={() => setIsConfirmingDiscard(isDirty)}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        style={[backdropProps.style, styles.backdrop]}
+      />
+    ),
+    [isDirty, styles],
+  );
+
+  return (
+    <>
+      <BottomSheetModal
+        ref={modalRef}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        enablePanDownToClose={!isDirty}
+        stackBehavior="push"
+        topInset={topInset}
+        keyboardBlurBehavior="restore"
+        animationConfigs={ANIMATION_CONFIG}
+        handleComponent={null}
+        backgroundComponent={SheetBackground}
+        backdropComponent={renderBackdrop}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        onDismiss={handleDismiss}
+      >
+        {/* The portal renders at SheetProvider, outside the contexts of the opening screen. */}
+        <ThemeContext value={theme}>
+          <NavigationContext value={navigation}>
+            <NavigationRouteContext value={route}>
+              <SheetFrame
+                {...content}
+                sheetId={sheetId}
+                onRequestClose={requestClose}
+                onHeightChange={setHeight}
+              />
+            </NavigationRouteContext>
+          </NavigationContext>
+        </ThemeContext>
+      </BottomSheetModal>
+      <ConfirmDialog
+        isOpen={isConfirmingDiscard}
+        isDanger
+        title="Discard changes?"
+        message="What you entered here won’t be saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.scrim },
+}));

@@ -1,0 +1,42 @@
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useRegistrationStack } from '../useRegistrationStack';
+import { ToastHost } from './ToastHost';
+import { ToastContext, type ToastController, type ToastOptions } from './useToast';
+import { RegisterToastPlacementContext, type ToastPlacement } from './useToastPlacement';
+
+const MESSAGE_TIMEOUT_MS = 4000;
+const ACTION_TIMEOUT_MS = 8000;
+
+function getTimeout({ actions, chips, tone }: ToastOptions): number {
+  return actions?.length || chips || tone === 'danger' ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+}
+
+/** Shows one toast at a time, above `children` and any sheets among them. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [placement, registerPlacement] = useRegistrationStack<ToastPlacement>();
+  const controller = useMemo<ToastController>(
+    () => ({ showToast: (options) => setToast({ ...options }), hideToast: () => setToast(null) }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(controller.hideToast, getTimeout(toast));
+    return () => clearTimeout(timer);
+  }, [toast, controller]);
+
+  return (
+    <ToastContext value={controller}>
+      <RegisterToastPlacementContext value={registerPlacement}>
+        {children}
+      </RegisterToastPlacementContext>
+      {toast && <ToastHost toast={toast} placement={placement} onHide={controller.hideToast} />}
+    </ToastContext>
+  );
+}

@@ -10,6 +10,10 @@ export const previewSettingsSchema = z.object({
   server: z.enum(['normal', 'slow', 'unresponsive', 'failing']).default('normal'),
   camera: z.enum(['granted', 'undetermined', 'denied', 'unavailable']).default('granted'),
   storage: z.enum(['normal', 'writeFailure', 'readFailure']).default('normal'),
+  /** Overrides PREVIEW_SERVER_URL. It takes effect at the next launch. */
+  serverUrl: z.url().optional(),
+  /** How far the phone's clock is ahead of the computer's. */
+  clockOffsetMs: z.coerce.number().default(0),
 });
 
 export type PreviewSettings = z.infer<typeof previewSettingsSchema>;

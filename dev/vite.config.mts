@@ -14,6 +14,7 @@ const moduleTypes = { '.js': 'jsx' } as const;
 export default defineConfig(({ mode }) => ({
   root: fileURLToPath(new URL('.', import.meta.url)),
   cacheDir: '../node_modules/.vite',
+  envPrefix: 'PREVIEW_',
   clearScreen: false,
   plugins: [createWorkletsPlugin(), createSystemBrowserPlugin()],
   define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
@@ -27,20 +28,10 @@ export default defineConfig(({ mode }) => ({
   optimizeDeps: {
     rolldownOptions: { moduleTypes, resolve: { extensions }, plugins: [createWorkletsPlugin()] },
   },
-  server: {
-    // A phone needs no CORS headers, so the server sends none and the preview uses a proxy.
-    proxy: {
-      '/api/': {
-        target: process.env.PREVIEW_SERVER_URL ?? 'http://127.0.0.1:3000',
-        changeOrigin: true,
-        rewrite: (path) => path.slice('/api'.length),
-      },
-    },
-  },
   build: {
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { moduleTypes, checks: { pluginTimings: false } },
+    rolldownOptions: { moduleTypes, checks: { pluginTimings: false, moduleLevelDirective: false } },
   },
 }));

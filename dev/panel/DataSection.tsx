@@ -8,7 +8,8 @@ export function DataSection({ phone }: { phone: PhoneHandle }): ReactNode {
       <legend>Data</legend>
       <div className="actions">
         <button onClick={() => phone.restartApp({ data: 'sample' })}>Sample family</button>
-        <button onClick={() => phone.restartApp({ data: 'large' })}>Large data set</button>
+        <button onClick={() => phone.restartApp({ data: 'large' })}>1,000 books</button>
+        <button onClick={() => phone.restartApp({ data: 'huge' })}>10,000 books</button>
         <button onClick={() => phone.restartApp({ data: 'empty' })}>Reset</button>
         <button onClick={() => phone.restartApp()}>Restart app</button>
       </div>

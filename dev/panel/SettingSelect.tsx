@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 
 import { type PreviewSettings, usePreviewSettings } from '../previewSettings';
 
-interface SettingSelectProps<Name extends keyof PreviewSettings> {
+type ChoiceName = Exclude<keyof PreviewSettings, 'serverUrl' | 'clockOffsetMs'>;
+
+interface SettingSelectProps<Name extends ChoiceName> {
   name: Name;
   label: string;
   optionLabels: Record<PreviewSettings[Name], string>;
 }
 
-export function SettingSelect<Name extends keyof PreviewSettings>({
+export function SettingSelect<Name extends ChoiceName>({
   name,
   label,
   optionLabels,

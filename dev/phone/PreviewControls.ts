@@ -1,7 +1,7 @@
 import type { PreviewSettings } from '../previewSettings';
 import type { PreviewServices } from './createPreviewServices';
 
-export type DataSetName = 'empty' | 'sample' | 'large';
+export type DataSetName = 'empty' | 'sample' | 'large' | 'huge';
 
 /** URL parameters that apply to one launch. A reload restarts the app without them. */
 export interface LaunchParameters {

@@ -17,6 +17,8 @@ import { previewDocumentPicker, previewPhotoPicker } from './previewPickers';
 import { previewScanner } from './previewScanner';
 import { sendPreviewRequest } from './sendPreviewRequest';
 
+const DEFAULT_SERVER_URL = String(import.meta.env.PREVIEW_SERVER_URL ?? 'http://127.0.0.1:4000');
+
 export interface PreviewServices extends Services {
   billing: FakeBilling;
 }
@@ -39,9 +41,9 @@ export function createPreviewServices(
   usePreviewSettings.subscribe((settings) => network.setOnline(settings.network === 'online'));
 
   return {
-    serverUrl: `${location.origin}/api`,
+    serverUrl: usePreviewSettings.getState().serverUrl ?? DEFAULT_SERVER_URL,
     httpAdapter: sendPreviewRequest,
-    getNow: () => new Date(),
+    getNow: () => new Date(Date.now() + usePreviewSettings.getState().clockOffsetMs),
     storage: previewStorage,
     tokenStore: createTokenStore(previewDatabases.tokens),
     fileStore,

@@ -14,7 +14,7 @@ import { installReactNativeShims, pressBack } from './reactNativeShims';
 import { resetPhone } from './resetPhone';
 
 const launchParametersSchema = z.object({
-  data: z.enum(['empty', 'sample', 'large']).optional(),
+  data: z.enum(['empty', 'sample', 'large', 'huge']).optional(),
   link: z.string().optional(),
 });
 
@@ -23,7 +23,9 @@ export async function startPhone(root: Root): Promise<void> {
     Object.fromEntries(new URLSearchParams(location.search)),
   );
   history.replaceState(null, '', '/');
-  if (data) await resetPhone(data);
+  const incomingUrls = createEmitter<string>();
+  const services = createPreviewServices(link ?? null, incomingUrls);
+  if (data) await resetPhone(data, services.getNow());
   await loadFonts();
 
   const { platform, textSize, systemBars } = usePreviewSettings.getState();
@@ -34,8 +36,6 @@ export async function startPhone(root: Root): Promise<void> {
     if (settings.platform !== platform || settings.textSize !== textSize) location.reload();
   });
 
-  const incomingUrls = createEmitter<string>();
-  const services = createPreviewServices(link ?? null, incomingUrls);
   window.preview = {
     services,
     updateSettings: (settings) => usePreviewSettings.setState(settings),

@@ -1,7 +1,10 @@
 import type { FileLocation } from './FileStore';
 
 export interface PdfRequest {
-  /** A complete HTML document. Its CSS `@page` rule declares the same size and margin. */
+  /**
+   * A complete HTML document. Its CSS `@page` rule declares the same size and margin. iOS does not
+   * repeat a `<thead>` across pages, and backgrounds need `print-color-adjust: exact`.
+   */
   html: string;
   /** The file name without a directory or extension. */
   fileName: string;

@@ -1,0 +1,3 @@
+import type { DatePicker } from '@/services/DatePicker';
+
+export const DatePickerDialog: DatePicker;

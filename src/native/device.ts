@@ -1,0 +1,19 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import BootSplash from 'react-native-bootsplash';
+import { getCountry, uses24HourClock } from 'react-native-localize';
+
+import type { Device } from '@/services/Device';
+
+import { version } from '../../app.json';
+
+export const device: Device = {
+  appVersion: version,
+  getRegionCode: getCountry,
+  uses24HourClock,
+  copyText(text) {
+    Clipboard.setString(text);
+  },
+  hideSplashScreen() {
+    void BootSplash.hide({ fade: true });
+  },
+};

@@ -7,6 +7,10 @@ import { getBookTotal, getLastReadAt } from './totals';
 
 const LEADING_ARTICLE = /^\s*(?:the|an?)\s+(?=\S)/i;
 const PADDED_NUMBER_LENGTH = 16;
+/** Makes a negative `manualOrder` positive, so that its digits sort by value. */
+const MANUAL_ORDER_OFFSET = 2 ** 52;
+/** Sorts before every character of a key. */
+const KEY_SEPARATOR = '\t';
 
 // A precomputed key replaces Intl.Collator, which makes a native call per comparison on Hermes.
 function createTitleSortKey(title: string): string {
@@ -23,40 +27,36 @@ export function compareTitles(first: string, second: string): number {
 /** Keys order by `compareText` as titles order by `compareTitles`. */
 export const getTitleSortKey = memoizeByReference((book: Book) => createTitleSortKey(book.title));
 
-function sortByKey<Key extends string | number>(
-  books: readonly Book[],
-  direction: 'ascending' | 'descending',
-  selectKey: (book: Book) => Key,
-): Book[] {
-  const sign = direction === 'ascending' ? 1 : -1;
-  return books
-    .map((book) => ({ book, key: selectKey(book) }))
-    .sort((first, second) => {
-      if (first.key !== second.key) return first.key < second.key ? -sign : sign;
-      return (
-        compareText(second.book.addedAt, first.book.addedAt) ||
-        compareText(first.book.id, second.book.id)
-      );
-    })
-    .map(({ book }) => book);
+function formatNumberKey(value: number): string {
+  return String(value).padStart(PADDED_NUMBER_LENGTH, '0');
 }
 
-/** Counts and last read dates come from `library`. Of two equal books the newer comes first. */
+/**
+ * Sorts by ascending key, then by id. Sorting the keys as plain strings runs in the engine, without
+ * a JavaScript call per comparison.
+ */
+function sortByKey(books: readonly Book[], selectKey: (book: Book) => string): Book[] {
+  return books
+    .map((book, index) => [selectKey(book), book.id, index].join(KEY_SEPARATOR))
+    .sort()
+    .map((key) => books[Number(key.slice(key.lastIndexOf(KEY_SEPARATOR) + 1))] as Book);
+}
+
+/** Counts and last read dates come from `library`. Of two equal counts the newer book is first. */
 export function sortBooks(books: readonly Book[], sortMode: SortMode, library: Library): Book[] {
   switch (sortMode) {
     case 'custom':
-      return sortByKey(books, 'ascending', (book) => book.manualOrder);
-    case 'count':
-      return sortByKey(books, 'descending', (book) => getBookTotal(library, book.id));
+      return sortByKey(books, (book) => formatNumberKey(book.manualOrder + MANUAL_ORDER_OFFSET));
+    case 'title':
+      return sortByKey(books, getTitleSortKey);
     case 'added':
-      return sortByKey(books, 'descending', (book) => book.addedAt);
+      return sortByKey(books, (book) => book.addedAt).reverse();
     case 'lastRead':
+      return sortByKey(books, (book) => getLastReadAt(library, book.id) ?? book.addedAt).reverse();
+    case 'count':
       return sortByKey(
         books,
-        'descending',
-        (book) => getLastReadAt(library, book.id) ?? book.addedAt,
-      );
-    case 'title':
-      return sortByKey(books, 'ascending', getTitleSortKey);
+        (book) => formatNumberKey(getBookTotal(library, book.id)) + book.addedAt,
+      ).reverse();
   }
 }

@@ -35,6 +35,8 @@ export interface CommandResult extends ExecutedCommand {
 export interface LibraryStore extends Omit<StoreApi<LibraryState>, 'setState'> {
   /** Runs a user action. Rejects with a `RuleError`, and changes nothing, if a rule refuses it. */
   execute<Input>(command: Command<Input>, input: Input): Promise<CommandResult>;
+  /** Calls `listener` after each command has changed the state. Sync and restore never call it. */
+  subscribeToCommands(listener: (command: ExecutedCommand) => void): () => void;
   /** Replaces the snapshot without checking a rule or marking records, as sync and restore need. */
   write(update: (snapshot: Snapshot) => Snapshot): Promise<boolean>;
   writeDocument<Value>(
@@ -71,6 +73,7 @@ export function createLibraryStore(
   const writeSnapshot = createSnapshotWriter(storage, initialSnapshot);
   const store = createStore<LibraryState>(() => ({ ...initialSnapshot, hasUnsavedChanges: false }));
   const { getState, getInitialState, subscribe } = store;
+  const commandListeners = new Set<(command: ExecutedCommand) => void>();
 
   async function save(): Promise<boolean> {
     const isSaved = await writeSnapshot(getState());
@@ -96,13 +99,20 @@ export function createLibraryStore(
     changes.forEach((change) => assertPermitted(next, change));
     assertWithinRecordLimits(previous.library, library);
 
-    return { previousLibrary: previous.library, changes, isSaved: await write(() => next) };
+    const executedCommand = { previousLibrary: previous.library, changes };
+    const pendingWrite = write(() => next);
+    commandListeners.forEach((listener) => listener(executedCommand));
+    return { ...executedCommand, isSaved: await pendingWrite };
   }
 
   return {
     getState,
     getInitialState,
     subscribe,
+    subscribeToCommands: (listener) => {
+      commandListeners.add(listener);
+      return () => commandListeners.delete(listener);
+    },
     execute,
     write,
     save,

@@ -1,16 +1,23 @@
-import { z } from 'zod';
-
-import { type Environment, parseEnvironment } from '../config.js';
-import type { CoreDependencies } from '../dependencies.js';
+import { defineCronJob } from '../jobs/defineJob.js';
 import type { AreaModule } from '../modules.js';
+import { deleteExpiredAuthorizations } from './authorizations.js';
+import { connectionRoutes } from './connectionRoutes.js';
+import { deleteUnusedConnections } from './connections.js';
+import { fileRoutes } from './fileRoutes.js';
+import { photoRoutes } from './photoRoutes.js';
 
-const backupConfigSchema = z.object({});
+export { type BackupDependencies, createBackupDependencies } from './settings.js';
 
-export type BackupDependencies = object;
+export const deleteExpiredBackupCredentialsJob = defineCronJob({
+  name: 'deleteExpiredBackupCredentials',
+  schedule: '41 * * * *',
+  run: async (dependencies) => {
+    await deleteExpiredAuthorizations(dependencies);
+    await deleteUnusedConnections(dependencies);
+  },
+});
 
-export const createBackupDependencies: (
-  environment: Environment,
-  core: CoreDependencies,
-) => BackupDependencies = (environment) => parseEnvironment(backupConfigSchema, environment);
-
-export const backupModule: AreaModule = { routes: [], jobs: [] };
+export const backupModule: AreaModule = {
+  routes: [...connectionRoutes, ...fileRoutes, ...photoRoutes],
+  jobs: [deleteExpiredBackupCredentialsJob],
+};

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { createTextSchema } from '../http/textSchema.js';
+
+const MAX_PHOTO_COUNT = 20_000;
+
+const countParameterSchema = z.coerce.number().int().min(0).max(1_000_000_000);
+
+export const backupCountsSchema = z.object({
+  childCount: countParameterSchema,
+  bookCount: countParameterSchema,
+  readingCount: countParameterSchema,
+});
+
+export type BackupCounts = z.infer<typeof backupCountsSchema>;
+
+export const backupSummarySchema = z
+  .object({
+    id: z.string(),
+    createdAt: z.iso.datetime(),
+    byteCount: z.int(),
+    childCount: z.int(),
+    bookCount: z.int(),
+    readingCount: z.int(),
+  })
+  .meta({ id: 'BackupSummary' });
+
+export type BackupSummary = z.infer<typeof backupSummarySchema>;
+
+export const backupIdSchema = z.string().regex(/^[\w-]{1,200}$/);
+
+export const photoIdSchema = z.string().regex(/^[0-9a-f]{64}$/);
+
+export const photoManifestSchema = z.object({
+  photoIds: z.array(photoIdSchema).max(MAX_PHOTO_COUNT),
+});
+
+export const recoveryCodeFileSchema = z.object({
+  recoveryCode: createTextSchema({ minLength: 1, maxLength: 100 }),
+});

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import type { DriveClient, DriveFile, FileContent } from './google/DriveClient.js';
+import { selectExpiredBackups } from './retention.js';
+import type { BackupCounts, BackupSummary } from './apiSchemas.js';
+
+/** The counts are app properties, so a list needs no download. Drive stores them as strings. */
+const countPropertiesSchema = z.object({
+  childCount: z.coerce.number(),
+  bookCount: z.coerce.number(),
+  readingCount: z.coerce.number(),
+});
+
+function toBackupSummary(file: DriveFile): BackupSummary {
+  return {
+    id: file.id,
+    createdAt: file.createdTime,
+    byteCount: file.size,
+    ...countPropertiesSchema.parse(file.appProperties),
+  };
+}
+
+/** Lists the backups, newest first. */
+export async function listBackups(drive: DriveClient): Promise<BackupSummary[]> {
+  return (await drive.listFiles('backup')).map(toBackupSummary);
+}
+
+export async function createBackup(
+  drive: DriveClient,
+  counts: BackupCounts,
+  content: FileContent,
+): Promise<BackupSummary> {
+  const file = await drive.createFile({
+    kind: 'backup',
+    name: 'backup.json',
+    mimeType: 'application/json',
+    appProperties: {
+      childCount: String(counts.childCount),
+      bookCount: String(counts.bookCount),
+      readingCount: String(counts.readingCount),
+    },
+    content,
+  });
+  return toBackupSummary(file);
+}
+
+/** Returns null if no backup has the id `backupId`. */
+export async function downloadBackup(
+  drive: DriveClient,
+  backupId: string,
+): Promise<FileContent | null> {
+  const file = (await drive.listFiles('backup')).find(({ id }) => id === backupId);
+  return file === undefined ? null : drive.downloadFile(file);
+}
+
+export async function deleteExpiredBackups(drive: DriveClient): Promise<void> {
+  for (const backup of selectExpiredBackups(await listBackups(drive))) {
+    await drive.deleteFile(backup.id);
+  }
+}

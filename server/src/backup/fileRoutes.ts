@@ -1,0 +1,114 @@
+import { z } from 'zod';
+
+import { defineRoute, type Route } from '../http/defineRoute.js';
+import { ApiError } from '../http/errors.js';
+import {
+  backupCountsSchema,
+  backupIdSchema,
+  backupSummarySchema,
+  recoveryCodeFileSchema,
+} from './apiSchemas.js';
+import { createBackup, deleteExpiredBackups, downloadBackup, listBackups } from './backupFiles.js';
+import {
+  DRIVE_ERRORS,
+  getUploadContent,
+  runWithDrive,
+  sendFileContent,
+  UPLOAD_ERRORS,
+} from './driveRequests.js';
+import { METADATA_RATE_LIMIT, TRANSFER_RATE_LIMIT } from './rateLimits.js';
+import { readRecoveryCode, saveRecoveryCode } from './recoveryCodeFile.js';
+
+export const MAX_BACKUP_BYTES = 150_000_000;
+
+const listBackupsRoute = defineRoute({
+  method: 'get',
+  path: '/backup/files',
+  operationId: 'listBackups',
+  summary: 'List the backups in Drive',
+  response: {
+    status: 200,
+    description: 'Newest first',
+    schema: z.object({ backups: z.array(backupSummarySchema) }).meta({ id: 'BackupList' }),
+  },
+  errors: DRIVE_ERRORS,
+  handler: async (context) => ({
+    backups: await runWithDrive(context, METADATA_RATE_LIMIT, listBackups),
+  }),
+});
+
+const uploadBackupRoute = defineRoute({
+  method: 'post',
+  path: '/backup/files',
+  operationId: 'uploadBackup',
+  summary: 'Stream a backup to Drive and delete the expired ones',
+  query: backupCountsSchema,
+  rawBodyContentType: 'application/octet-stream',
+  bodyLimitBytes: MAX_BACKUP_BYTES,
+  response: { status: 201, description: 'The stored backup', schema: backupSummarySchema },
+  errors: UPLOAD_ERRORS,
+  handler: (context) =>
+    runWithDrive(context, TRANSFER_RATE_LIMIT, async (drive) => {
+      const content = getUploadContent(context, MAX_BACKUP_BYTES);
+      const backup = await createBackup(drive, context.query, content);
+      // The backup is stored, and the next upload repeats a failed deletion.
+      await deleteExpiredBackups(drive).catch((error: unknown) => {
+        context.dependencies.logger.warn({ err: error }, 'Deleting expired backups failed');
+      });
+      return backup;
+    }),
+});
+
+const downloadBackupRoute = defineRoute({
+  method: 'get',
+  path: '/backup/files/:backupId',
+  operationId: 'downloadBackup',
+  summary: 'Stream a backup from Drive',
+  params: z.object({ backupId: backupIdSchema }),
+  response: { status: 200, description: 'The file as uploaded', contentType: 'application/json' },
+  errors: { ...DRIVE_ERRORS, 404: '`backup_not_found`' },
+  handler: (context) =>
+    runWithDrive(context, TRANSFER_RATE_LIMIT, async (drive) => {
+      const content = await downloadBackup(drive, context.params.backupId);
+      if (content === null) throw new ApiError(404, 'backup_not_found', 'backupId is unknown.');
+      await sendFileContent(context.response, 'application/json', content);
+    }),
+});
+
+const saveRecoveryCodeRoute = defineRoute({
+  method: 'put',
+  path: '/backup/recovery-code',
+  operationId: 'saveBackupRecoveryCode',
+  summary: 'Store the recovery code in Drive as its own file',
+  body: recoveryCodeFileSchema,
+  response: { status: 204, description: 'Stored' },
+  errors: { ...DRIVE_ERRORS, 507: '`drive_full`' },
+  handler: (context) =>
+    runWithDrive(context, METADATA_RATE_LIMIT, (drive) =>
+      saveRecoveryCode(drive, context.body.recoveryCode),
+    ),
+});
+
+const getRecoveryCodeRoute = defineRoute({
+  method: 'get',
+  path: '/backup/recovery-code',
+  operationId: 'getBackupRecoveryCode',
+  summary: 'Read the recovery code from Drive',
+  response: {
+    status: 200,
+    description: 'The code, or null if none is stored',
+    schema: z.object({ recoveryCode: z.string().nullable() }).meta({ id: 'BackupRecoveryCode' }),
+  },
+  errors: DRIVE_ERRORS,
+  handler: async (context) => ({
+    recoveryCode: await runWithDrive(context, METADATA_RATE_LIMIT, readRecoveryCode),
+  }),
+});
+
+export const fileRoutes: Route[] = [
+  listBackupsRoute,
+  uploadBackupRoute,
+  downloadBackupRoute,
+  saveRecoveryCodeRoute,
+  getRecoveryCodeRoute,
+];

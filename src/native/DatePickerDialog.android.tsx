@@ -4,6 +4,8 @@ import { uses24HourClock } from 'react-native-localize';
 
 import type { DatePickerProps } from '@/services/DatePicker';
 
+import { clampDate } from './clampDate';
+
 type DialogOptions = Parameters<typeof DateTimePickerAndroid.open>[0];
 
 /** Resolves to null if the dialog is dismissed or cannot open. */
@@ -32,9 +34,7 @@ async function pickValue(props: DatePickerProps): Promise<Date | null> {
   }
   if (value === null) return null;
   // The date dialog enforces the bounds by whole days, and the time dialog not at all.
-  if (minimumDate !== undefined && value < minimumDate) return minimumDate;
-  if (maximumDate !== undefined && value > maximumDate) return maximumDate;
-  return value;
+  return clampDate(value, props);
 }
 
 export function DatePickerDialog(props: DatePickerProps): null {

@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { defineConfig, type Project } from '@playwright/test';
+import { defineConfig, type PlaywrightTestOptions, type Project } from '@playwright/test';
 
 import type { PhoneFixtureOptions } from './test/playwright/fixtures';
 
-type PhoneProject = Project<PhoneFixtureOptions>;
+type PhoneProject = Project<PlaywrightTestOptions & PhoneFixtureOptions>;
 
 const SCREENSHOT_VARIANTS: Record<string, PhoneProject['use']> = {
   '320': { viewport: { width: 320, height: 568 } },

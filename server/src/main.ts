@@ -31,7 +31,7 @@ function createDependencies(environment: Environment): Dependencies {
     sharing: createSharingDependencies(environment, core),
     backup: createBackupDependencies(environment, core),
     billing: createBillingDependencies(environment, core),
-    reports: createReportsDependencies(environment, core),
+    reports: createReportsDependencies(environment),
   };
 }
 

@@ -1,0 +1,62 @@
+import type { Purchase } from './schema.js';
+import type { VerifiedPurchase } from './StoreClient.js';
+
+export type PurchaseState = Omit<Purchase, 'userId'>;
+
+export function isEarlierPeriod(verified: VerifiedPurchase, stored: Purchase): boolean {
+  return verified.periodStartedAt < stored.periodStartedAt;
+}
+
+export function isLaterPeriod(verified: VerifiedPurchase, stored: Purchase): boolean {
+  return verified.periodStartedAt > stored.periodStartedAt;
+}
+
+/** Notifications arrive out of order, and a transaction signed before a refund still verifies. */
+function isStale(verified: VerifiedPurchase, stored: Purchase): boolean {
+  if (isLaterPeriod(verified, stored)) return false;
+  return isEarlierPeriod(verified, stored) || verified.observedAt < stored.observedAt;
+}
+
+function getRenewal(
+  verified: VerifiedPurchase,
+  stored: Purchase | undefined,
+): Pick<Purchase, 'willRenew' | 'gracePeriodEndsAt'> {
+  if (verified.renewal) return verified.renewal;
+  return stored && !isLaterPeriod(verified, stored)
+    ? { willRenew: stored.willRenew, gracePeriodEndsAt: stored.gracePeriodEndsAt }
+    : { willRenew: true, gracePeriodEndsAt: null };
+}
+
+function getAccessEnd(verified: VerifiedPurchase, gracePeriodEndsAt: Date | null): Date {
+  if (verified.revokedAt) return verified.revokedAt;
+  return gracePeriodEndsAt && gracePeriodEndsAt > verified.expiresAt
+    ? gracePeriodEndsAt
+    : verified.expiresAt;
+}
+
+/** Combines new evidence with the stored row. The result is the same if evidence is repeated. */
+export function mergePurchaseState(
+  verified: VerifiedPurchase,
+  stored: Purchase | undefined,
+  now: Date,
+): PurchaseState {
+  if (stored && isStale(verified, stored)) return stored;
+
+  const renewal = getRenewal(verified, stored);
+  const accessEndsAt = getAccessEnd(verified, renewal.gracePeriodEndsAt);
+  const isContinued =
+    stored?.tier === verified.tier && stored.accessEndsAt >= verified.periodStartedAt;
+  // The older purchase stays in effect until its replacement is active.
+  const replacedPurchaseId = accessEndsAt > now ? verified.replacedPurchaseId : null;
+  return {
+    store: verified.store,
+    purchaseId: verified.purchaseId,
+    tier: verified.tier,
+    activeSince: isContinued ? stored.activeSince : now,
+    accessEndsAt,
+    ...renewal,
+    periodStartedAt: verified.periodStartedAt,
+    observedAt: verified.observedAt,
+    replacedPurchaseId: stored?.replacedPurchaseId ?? replacedPurchaseId,
+  };
+}

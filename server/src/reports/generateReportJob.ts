@@ -1,0 +1,82 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Dependencies } from '../dependencies.js';
+import { defineJob, enqueueJob, type QueuedJob } from '../jobs/defineJob.js';
+import { computeStatistics } from './computeStatistics.js';
+import { type MonthlyReport, monthlyReports } from './schema.js';
+import { validateReportText } from './validateReportText.js';
+
+/** The retries run 1, 6 and 24 hours after the first attempt. */
+const RETRY_DELAY_HOURS = [1, 5, 18];
+const MS_PER_HOUR = 3_600_000;
+
+const payloadSchema = z.object({ reportId: z.uuid(), attempt: z.int().positive() });
+type Payload = z.infer<typeof payloadSchema>;
+
+export type ReportJobDependencies = Pick<Dependencies, 'database' | 'clock' | 'logger' | 'reports'>;
+
+/** Matches the report only while this attempt is the due one, so a duplicate job changes nothing. */
+function matchDueAttempt({ reportId, attempt }: Payload): SQL | undefined {
+  return and(
+    eq(monthlyReports.id, reportId),
+    eq(monthlyReports.status, 'preparing'),
+    eq(monthlyReports.failedAttemptCount, attempt - 1),
+  );
+}
+
+async function writeReport(
+  { database, clock, reports }: ReportJobDependencies,
+  report: MonthlyReport,
+): Promise<Partial<MonthlyReport>> {
+  const statistics = await computeStatistics(database, report);
+  if (statistics.totals.readingCount === 0) return { status: 'empty', failedAttemptCount: 0 };
+
+  if (!reports.generator) throw new Error('REPORT_MODEL_URL is not set.');
+  const text = await reports.generator.generateReport(statistics);
+  validateReportText(text, statistics);
+  return { status: 'ready', content: { ...text, statistics }, createdAt: clock.now() };
+}
+
+async function recordFailure(
+  { database, clock }: ReportJobDependencies,
+  payload: Payload,
+): Promise<void> {
+  const { reportId, attempt } = payload;
+  const delayHours = RETRY_DELAY_HOURS[attempt - 1];
+
+  await database.transaction(async (transaction) => {
+    const { rowCount } = await transaction
+      .update(monthlyReports)
+      .set({ failedAttemptCount: attempt, status: delayHours ? 'preparing' : 'failed' })
+      .where(matchDueAttempt(payload));
+    if (rowCount === 0 || !delayHours) return;
+
+    const runAt = new Date(clock.now().getTime() + delayHours * MS_PER_HOUR);
+    const options = { runAt };
+    await enqueueJob(transaction, generateReportJob, { reportId, attempt: attempt + 1 }, options);
+  });
+}
+
+export async function attemptReport(
+  dependencies: ReportJobDependencies,
+  payload: Payload,
+): Promise<void> {
+  const { database, logger } = dependencies;
+  const [report] = await database.select().from(monthlyReports).where(matchDueAttempt(payload));
+  if (!report) return;
+
+  try {
+    const result = await writeReport(dependencies, report);
+    await database.update(monthlyReports).set(result).where(matchDueAttempt(payload));
+  } catch (error) {
+    logger.warn({ err: error, ...payload }, 'Report attempt failed');
+    await recordFailure(dependencies, payload);
+  }
+}
+
+export const generateReportJob: QueuedJob<Payload> = defineJob({
+  name: 'generateReport',
+  payloadSchema,
+  run: attemptReport,
+});

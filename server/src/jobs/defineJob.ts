@@ -21,6 +21,8 @@ interface EnqueueOptions {
   jobKey?: string;
   /** A job that throws is retried with exponential backoff, 25 times by default. */
   maxAttempts?: number;
+  /** Lower values run first; the default is 0. */
+  priority?: number;
 }
 
 /** A job that runs on a schedule, once across all server processes. It must be idempotent. */
@@ -57,6 +59,7 @@ export async function enqueueJob<Payload>(
       payload => ${JSON.stringify(payload)}::json,
       run_at => ${options.runAt?.toISOString() ?? null}::timestamptz,
       job_key => ${options.jobKey ?? null},
-      max_attempts => ${options.maxAttempts ?? null}::int
+      max_attempts => ${options.maxAttempts ?? null}::int,
+      priority => ${options.priority ?? null}::int
     )`);
 }

@@ -1,6 +1,7 @@
 import { accountsModule } from './accounts/module.js';
 import { backupModule } from './backup/module.js';
 import { billingModule } from './billing/module.js';
+import { catalogModule } from './catalog/module.js';
 import { healthModule } from './health/module.js';
 import type { Route } from './http/defineRoute.js';
 import type { Job } from './jobs/defineJob.js';
@@ -18,6 +19,7 @@ export interface AreaModule {
 const modules: AreaModule[] = [
   healthModule,
   rateLimitModule,
+  catalogModule,
   accountsModule,
   sharingModule,
   syncModule,

@@ -128,7 +128,7 @@ export function defineRoute<
       } as RouteContext<Auth, Params, Query, Body>;
 
       response.status(contract.response.status).set('Cache-Control', 'no-store');
-      const result = await handler(context);
+      const result: unknown = await Promise.resolve(handler(context));
       if (contract.response.schema) response.json(result);
       else if (!response.headersSent) response.end();
     },

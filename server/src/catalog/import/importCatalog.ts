@@ -1,0 +1,89 @@
+import { opendir } from 'node:fs/promises';
+
+import type pg from 'pg';
+
+import { ConfigurationError } from '../../config.js';
+import type { Database } from '../../database/connection.js';
+import { importCovers } from './importCovers.js';
+import { formatCount, ImportReport } from './report.js';
+import { resolveBooks } from './resolveBooks.js';
+import { createReadError, openSourceFile, type SourceFile } from './sourceFile.js';
+import { createStagingTables, stageFile } from './staging.js';
+import { storeBooks, storeTerms } from './storeBooks.js';
+
+export interface ImportOptions {
+  filePaths: string[];
+  childrenOnly?: boolean;
+  coverDirectory?: string;
+  onProgress?: (message: string) => void;
+}
+
+async function checkDirectory(path: string): Promise<void> {
+  try {
+    await (await opendir(path)).close();
+  } catch (error) {
+    throw createReadError(path, error);
+  }
+}
+
+async function acquireImportLock(client: pg.ClientBase): Promise<void> {
+  const { rows } = await client.query<{ acquired: boolean }>(
+    "select pg_try_advisory_lock(hashtext('oncemore.catalogImport')) as acquired",
+  );
+  if (!rows[0]?.acquired) throw new ConfigurationError('Another catalog import is running.');
+}
+
+async function importBooks(
+  client: pg.ClientBase,
+  files: SourceFile[],
+  childrenOnly: boolean,
+  report: ImportReport,
+  onProgress: (message: string) => void,
+): Promise<void> {
+  await client.query(`
+    set jit = off; set work_mem = '64MB'; set statement_timeout = 0; set synchronous_commit = off`);
+  await createStagingTables(client);
+  for (const file of files) await stageFile(client, file, report, onProgress);
+
+  onProgress('Joining editions, works and authors');
+  for await (const resolvedBooks of resolveBooks(client)) {
+    const books = resolvedBooks.filter((book) => book.is_childrens_book || !childrenOnly);
+    const writtenCount = await storeBooks(client, books);
+    report.writtenBookCount += writtenCount;
+    report.unchangedBookCount += books.length - writtenCount;
+    report.excludedBookCount += resolvedBooks.length - books.length;
+    report.authorlessBookCount += books.filter((book) => book.author === null).length;
+    onProgress(
+      `Storing books: ${formatCount(report.writtenBookCount + report.unchangedBookCount)}`,
+    );
+  }
+
+  onProgress('Updating search terms and statistics');
+  await storeTerms(client);
+  await client.query('vacuum (analyze) catalog_books, catalog_terms');
+}
+
+/**
+ * Adds and updates books; it deletes none. The catalog changes only after every file has been
+ * read, and then in short transactions, so lookups continue throughout.
+ */
+export async function importCatalog(
+  database: Database,
+  { filePaths, childrenOnly = false, coverDirectory, onProgress = () => undefined }: ImportOptions,
+): Promise<ImportReport> {
+  const files = await Promise.all(filePaths.map(openSourceFile));
+  if (coverDirectory !== undefined) await checkDirectory(coverDirectory);
+
+  const report = new ImportReport();
+  const client = await database.$client.connect();
+  try {
+    await acquireImportLock(client);
+    if (files.length > 0) await importBooks(client, files, childrenOnly, report, onProgress);
+    if (coverDirectory !== undefined)
+      await importCovers(database, coverDirectory, report, onProgress);
+  } finally {
+    // Drops the temporary tables, the cursor, the settings and the lock.
+    await client.query('discard all').finally(() => client.release());
+  }
+  return report;
+}

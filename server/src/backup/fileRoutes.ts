@@ -77,23 +77,25 @@ const downloadBackupRoute = defineRoute({
 
 const saveRecoveryCodeRoute = defineRoute({
   method: 'put',
-  path: '/backup/recovery-code',
+  path: '/backup/recovery-codes/:accountId',
   operationId: 'saveBackupRecoveryCode',
-  summary: 'Store the recovery code in Drive as its own file',
+  summary: "Store an account's recovery code in Drive as its own file",
+  params: z.object({ accountId: z.uuid() }),
   body: recoveryCodeFileSchema,
   response: { status: 204, description: 'Stored' },
   errors: { ...DRIVE_ERRORS, 507: '`drive_full`' },
   handler: (context) =>
     runWithDrive(context, METADATA_RATE_LIMIT, (drive) =>
-      saveRecoveryCode(drive, context.body.recoveryCode),
+      saveRecoveryCode(drive, context.params.accountId, context.body.recoveryCode),
     ),
 });
 
 const getRecoveryCodeRoute = defineRoute({
   method: 'get',
-  path: '/backup/recovery-code',
+  path: '/backup/recovery-codes/:accountId',
   operationId: 'getBackupRecoveryCode',
-  summary: 'Read the recovery code from Drive',
+  summary: "Read an account's recovery code from Drive",
+  params: z.object({ accountId: z.uuid() }),
   response: {
     status: 200,
     description: 'The code, or null if none is stored',
@@ -101,7 +103,9 @@ const getRecoveryCodeRoute = defineRoute({
   },
   errors: DRIVE_ERRORS,
   handler: async (context) => ({
-    recoveryCode: await runWithDrive(context, METADATA_RATE_LIMIT, readRecoveryCode),
+    recoveryCode: await runWithDrive(context, METADATA_RATE_LIMIT, (drive) =>
+      readRecoveryCode(drive, context.params.accountId),
+    ),
   }),
 });
 

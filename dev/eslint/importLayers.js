@@ -19,7 +19,7 @@ const LAYERS = [
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../../src');
 // The app reads its version from this file.
-const PACKAGE_JSON_PATH = path.resolve(__dirname, '../../package.json');
+const APP_JSON_PATH = path.resolve(__dirname, '../../app.json');
 
 /** Returns the first path segment below src/ without its extension, or `..` for a path outside. */
 function getLayer(filePath) {
@@ -56,7 +56,7 @@ module.exports = {
     function checkImport(node) {
       if (typeof node.source?.value !== 'string') return;
       const importedPath = resolveImport(node.source.value, context.filename);
-      if (importedPath === null || importedPath === PACKAGE_JSON_PATH) return;
+      if (importedPath === null || importedPath === APP_JSON_PATH) return;
       const importer = getLayer(context.filename);
       const imported = getLayer(importedPath);
       const messageId = findViolation(importer, imported, node.importKind === 'type');

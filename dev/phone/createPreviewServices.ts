@@ -1,7 +1,7 @@
 import type { Device } from '@/services/Device';
 import type { Services } from '@/services/Services';
 
-import { version } from '../../package.json';
+import { version } from '../../app.json';
 import { createFakeBilling, type FakeBilling } from '../billing/createFakeBilling';
 import { createShareSheet } from '../dialogs/createShareSheet';
 import { openSystemBrowser } from '../dialogs/openSystemBrowser';

@@ -34,7 +34,7 @@ function ScannerView({ isActive, onScan, onError }: ScannerViewProps): ReactNode
         <form onSubmit={handleSubmit}>
           <input
             aria-label="Simulated barcode"
-            placeholder="EAN-13, then Enter"
+            placeholder="Type a barcode"
             inputMode="numeric"
             value={code}
             onChange={(event) => setCode(event.target.value)}

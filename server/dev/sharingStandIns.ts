@@ -1,6 +1,6 @@
-import type { SharingDependencies } from '../src/sharing/module.js';
+import { createSharingDependencies, type SharingDependencies } from '../src/sharing/module.js';
 import type { CreateStandIns } from './standIns.js';
 
-export const createSharingStandIns: CreateStandIns<SharingDependencies> = () => ({
-  dependencies: {},
+export const createSharingStandIns: CreateStandIns<SharingDependencies> = (core) => ({
+  dependencies: createSharingDependencies({}, core),
 });

@@ -4,7 +4,7 @@ const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 /** 120 bits. */
 const RECOVERY_CODE_LENGTH = 24;
 
-export const INVITE_CODE_LENGTH = 8;
+const INVITE_CODE_LENGTH = 8;
 
 export function generateInviteCode(): string {
   return generateCode(CROCKFORD_ALPHABET, INVITE_CODE_LENGTH);

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Queryable } from '../database/connection.js';
 import { ApiError } from '../http/errors.js';
-import { deletedShelves } from '../sync/schema.js';
+import { isShelfDeleted } from '../sync/shelves.js';
 import { isRoleAtLeast, type Role } from './roles.js';
 import { formerMembers, shelfMembers } from './schema.js';
 
@@ -26,7 +26,7 @@ async function createNonMemberError(
   userId: string,
   shelfId: string,
 ): Promise<ApiError> {
-  if ((await database.$count(deletedShelves, eq(deletedShelves.id, shelfId))) > 0) {
+  if (await isShelfDeleted(database, shelfId)) {
     return new ApiError(403, 'shelf_deleted', `Shelf ${shelfId} was deleted.`);
   }
   const isFormerMember = and(eq(formerMembers.shelfId, shelfId), eq(formerMembers.userId, userId));

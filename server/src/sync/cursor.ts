@@ -1,0 +1,42 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Queryable } from '../database/connection.js';
+import { ApiError } from '../http/errors.js';
+import { idSchema } from './records.js';
+import { shelfWrites } from './schema.js';
+import type { ShelfHead } from './shelves.js';
+
+/** `writeId` names the shelf's latest write when the cursor was issued. */
+export function formatCursor(revision: number, writeId: string): string {
+  return `${revision}.${writeId}`;
+}
+
+export function createUnknownCursorError(): ApiError {
+  return new ApiError(
+    409,
+    'unknown_cursor',
+    'The cursor is not in the history of this shelf. Send all records again with a null cursor.',
+  );
+}
+
+async function isKnownWrite(database: Queryable, head: ShelfHead, id: string): Promise<boolean> {
+  if (id === head.writeId) return true;
+  if (!idSchema.safeParse(id).success) return false;
+  const isWrite = and(eq(shelfWrites.shelfId, head.shelfId), eq(shelfWrites.id, id));
+  return (await database.$count(shelfWrites, isWrite)) > 0;
+}
+
+/** Returns the cursor's revision, or throws a 409 if this database never issued the cursor. */
+export async function resolveCursor(
+  database: Queryable,
+  head: ShelfHead,
+  cursor: string | null,
+): Promise<number> {
+  if (cursor === null) return 0;
+  const [, revisionText, writeId] = /^(\d+)\.(.+)$/.exec(cursor) ?? [];
+  const revision = Number(revisionText);
+  if (writeId && revision <= head.revision && (await isKnownWrite(database, head, writeId))) {
+    return revision;
+  }
+  throw createUnknownCursorError();
+}

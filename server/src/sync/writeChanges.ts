@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+
+import { eq } from 'drizzle-orm';
+
+import type { Queryable } from '../database/connection.js';
+import type { Rejection } from './protocol.js';
+import type { ShelfDraft } from './recordDraft.js';
+import { type StoredVersion, upsertVersions } from './recordQueries.js';
+import {
+  type Change,
+  createChange,
+  getChangeKey,
+  RECORD_TYPES,
+  type RecordsByType,
+  type RecordType,
+} from './records.js';
+import { resolveChanges, type WriteContext } from './resolveChanges.js';
+import { shelfWrites, shelves } from './schema.js';
+import { deleteShelf, type ShelfHead } from './shelves.js';
+
+/** The revisions after `after`, up to and including `last`. */
+export interface RevisionRange {
+  after: number;
+  last: number;
+}
+
+export interface WriteResult {
+  head: ShelfHead;
+  /** The revisions that this write gave to sent records. */
+  sentRange: RevisionRange;
+  /** The stored version of each sent record that lost or was corrected. */
+  corrections: Change[];
+  rejections: Rejection[];
+}
+
+interface NewVersion extends StoredVersion<RecordsByType[RecordType]> {
+  recordType: RecordType;
+}
+
+async function storeVersions(
+  transaction: Queryable,
+  head: ShelfHead,
+  versions: NewVersion[],
+): Promise<void> {
+  for (const recordType of RECORD_TYPES) {
+    if (recordType === 'shelf') continue;
+    const typeVersions = versions.filter((version) => version.recordType === recordType);
+    await upsertVersions(transaction, recordType, typeVersions);
+  }
+  const shelf = versions.find(({ recordType }) => recordType === 'shelf');
+  const shelfColumns = shelf && {
+    ...shelf.record,
+    updatedAt: new Date(shelf.record.updatedAt),
+    revision: shelf.revision,
+    writerSessionId: shelf.writerSessionId,
+  };
+  await transaction
+    .update(shelves)
+    .set({ ...shelfColumns, headRevision: head.revision, headWriteId: head.writeId })
+    .where(eq(shelves.id, head.shelfId));
+  await transaction.insert(shelfWrites).values({ shelfId: head.shelfId, id: head.writeId });
+}
+
+function listCorrections(draft: ShelfDraft, changes: Change[]): Change[] {
+  return changes.flatMap(({ recordType, record }) => {
+    const current = draft[recordType].getCurrent(record.id);
+    return current && !isDeepStrictEqual(current, record) ? createChange(recordType, current) : [];
+  });
+}
+
+/** Applies `changes` to a shelf whose row `context.transaction` has locked. */
+export async function writeChanges(
+  context: WriteContext,
+  previousHead: ShelfHead,
+  changes: Change[],
+  now: Date,
+): Promise<WriteResult> {
+  const { transaction, shelfId } = context;
+  const { draft, rejections } = await resolveChanges(context, changes);
+
+  // Sent records take the first revisions, so that the response can skip them as one range.
+  const sentKeys = new Set(changes.map(getChangeKey));
+  const sentVersions: NewVersion[] = [];
+  const otherVersions: NewVersion[] = [];
+  for (const recordType of RECORD_TYPES) {
+    for (const { record, writerSessionId } of draft[recordType].listNewVersions()) {
+      const isSent = sentKeys.has(getChangeKey(createChange(recordType, record)));
+      const version = { recordType, record, shelfId, writerSessionId, revision: 0 };
+      (isSent ? sentVersions : otherVersions).push(version);
+    }
+  }
+  const versions = [...sentVersions, ...otherVersions];
+  versions.forEach((version, index) => (version.revision = previousHead.revision + index + 1));
+
+  let head = previousHead;
+  if (versions.length > 0) {
+    head = { ...head, revision: head.revision + versions.length, writeId: randomUUID() };
+    await storeVersions(transaction, head, versions);
+  }
+  if (draft.child.getCurrent(head.childId)?.deleted || draft.shelf.getCurrent(shelfId)?.deleted) {
+    await deleteShelf(transaction, shelfId, now);
+  }
+  return {
+    head,
+    sentRange: { after: previousHead.revision, last: previousHead.revision + sentVersions.length },
+    corrections: listCorrections(draft, changes),
+    rejections,
+  };
+}

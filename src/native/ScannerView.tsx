@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
-  getDefaultCameraDevice,
   type CameraDevice,
   type CameraRef,
+  getDefaultCameraDevice,
 } from 'react-native-vision-camera';
 
 import type { ScannerViewProps } from '@/services/BarcodeScanner';

@@ -6,7 +6,7 @@ import type { Services } from '@/services/Services';
 import { barcodeScanner } from './barcodeScanner';
 import { billing } from './billing';
 import { DatePickerDialog } from './DatePickerDialog';
-import { device } from './device';
+import { createDevice } from './device';
 import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
 import { haptics } from './haptics';
@@ -18,7 +18,7 @@ import { getServerUrl } from './serverUrl';
 import { shareSheet } from './shareSheet';
 import { createTokenStore } from './tokenStore';
 
-export function createNativeServices(): Services {
+export function createNativeServices(appVersion: string): Services {
   return {
     serverUrl: getServerUrl(),
     httpAdapter: getAdapter('xhr'),
@@ -28,7 +28,7 @@ export function createNativeServices(): Services {
     fileStore,
     network: createNetworkMonitor(),
     links,
-    device,
+    device: createDevice(appVersion),
     haptics,
     barcodeScanner,
     DatePicker: DatePickerDialog,

@@ -4,16 +4,16 @@ import { getCountry, uses24HourClock } from 'react-native-localize';
 
 import type { Device } from '@/services/Device';
 
-import { version } from '../../app.json';
-
-export const device: Device = {
-  appVersion: version,
-  getRegionCode: getCountry,
-  uses24HourClock,
-  copyText(text) {
-    Clipboard.setString(text);
-  },
-  hideSplashScreen() {
-    void BootSplash.hide({ fade: true });
-  },
-};
+export function createDevice(appVersion: string): Device {
+  return {
+    appVersion,
+    getRegionCode: getCountry,
+    uses24HourClock,
+    copyText(text) {
+      Clipboard.setString(text);
+    },
+    hideSplashScreen() {
+      void BootSplash.hide({ fade: true });
+    },
+  };
+}

@@ -1,9 +1,9 @@
 import {
+  type DocumentPickerResponse,
   errorCodes,
   isErrorWithCode,
   keepLocalCopy,
   pick,
-  type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';

@@ -3,11 +3,12 @@ import { generatePDF } from 'react-native-html-to-pdf';
 
 import type { FileLocation } from '@/services/FileStore';
 import type { PdfExporter } from '@/services/PdfExporter';
+import { createColors } from '@/theme/colors';
 
 import { getAbsolutePath, moveFile } from './fileSystem';
 
-/** The color of the paper, in every theme. The library's default on iOS is beige. */
-const PAPER_COLOR = '#FFFFFF';
+/** White, in every theme. The library's default on iOS is beige. */
+const PAPER_COLOR = createColors('light', 'violet').card;
 
 // iOS takes the margin from `padding`. This keeps WebKit from adding the document's margin to it.
 const IOS_PAGE_STYLE = '<style>@page { margin: 0; }</style>';

@@ -1,4 +1,4 @@
-import { TurboModuleRegistry, type TurboModule } from 'react-native';
+import { type TurboModule, TurboModuleRegistry } from 'react-native';
 
 /** Babel replaces the expression with the variable's value, or with '' if it is not set. */
 declare const process: { env: { ONCEMORE_SERVER_URL: string } };

@@ -1,7 +1,7 @@
 import type { CameraOutput } from 'react-native-vision-camera';
 import {
-  useBarcodeScannerOutput,
   type TargetBarcodeFormat,
+  useBarcodeScannerOutput,
 } from 'react-native-vision-camera-barcode-scanner';
 
 const EAN_13_LENGTH = 13;

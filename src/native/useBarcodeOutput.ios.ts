@@ -1,8 +1,8 @@
 import {
-  isScannedCode,
-  useObjectOutput,
   type CameraOutput,
+  isScannedCode,
   type ScannedObjectType,
+  useObjectOutput,
 } from 'react-native-vision-camera';
 
 // AVFoundation reports UPC-A as EAN-13 with a leading zero. A new array would recreate the output.

@@ -1,5 +1,5 @@
 import { act, render } from '@testing-library/react-native';
-import { useImperativeHandle as mockUseImperativeHandle, type Ref } from 'react';
+import { type Ref, useImperativeHandle as mockUseImperativeHandle } from 'react';
 import { Platform } from 'react-native';
 
 import { ScannerView } from '@/native/ScannerView';

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Bar } from 'react-native-progress';
-import { useReducedMotion } from 'react-native-reanimated';
 
-import { durations } from '@/theme/tokens';
+import { radius } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 interface ProgressBarProps {
@@ -14,12 +13,19 @@ interface ProgressBarProps {
 }
 
 const HEIGHTS = { regular: 10, thin: 6 };
-const ANIMATION_CONFIG = { duration: durations.slow };
 
 export function ProgressBar({ progress, label, size = 'regular' }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
   const fraction = Number.isNaN(progress) ? 0 : Math.min(Math.max(progress, 0), 1);
+  const height = HEIGHTS[size];
+  // Bar's fill has a square end. The cap rounds it and keeps a tiny fraction visible.
+  const capStyle: ViewStyle = {
+    left: `${fraction * 100}%`,
+    width: height,
+    height,
+    marginLeft: -height / 2,
+    backgroundColor: colors.accent,
+  };
   return (
     <View
       accessible
@@ -32,15 +38,19 @@ export function ProgressBar({ progress, label, size = 'regular' }: ProgressBarPr
       <Bar
         progress={fraction}
         width={null}
-        height={HEIGHTS[size]}
+        height={height}
         borderWidth={0}
-        borderRadius={HEIGHTS[size] / 2}
+        borderRadius={height / 2}
         color={colors.accent}
         unfilledColor={colors.field}
-        animated={!isMotionReduced}
-        animationType="timing"
-        animationConfig={ANIMATION_CONFIG}
-      />
+        animated={false}
+      >
+        {fraction > 0 && <View style={[styles.cap, capStyle]} />}
+      </Bar>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  cap: { position: 'absolute', top: 0, borderRadius: radius.pill },
+});

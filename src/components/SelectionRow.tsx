@@ -19,12 +19,12 @@ export interface SelectionRowContent {
 }
 
 interface SelectionRowProps extends SelectionRowContent {
-  role: 'checkbox' | 'radio';
+  role: 'checkbox' | 'radio' | 'switch';
   isChecked: boolean;
   onPress: () => void;
 }
 
-/** The layout shared by CheckboxRow and RadioRow. */
+/** The layout shared by CheckboxRow, RadioRow and SwitchRow. */
 export function SelectionRow({
   role,
   label,
@@ -51,6 +51,7 @@ export function SelectionRow({
       <View style={[styles.indicator, styles[role], isChecked && styles.checked]}>
         {isChecked && role === 'checkbox' && <Icon icon={Check} size={16} tone="onAccent" />}
         {isChecked && role === 'radio' && <View style={styles.dot} />}
+        {role === 'switch' && <View style={[styles.thumb, isChecked && styles.checkedThumb]} />}
       </View>
     </Touchable>
   );
@@ -67,6 +68,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   checkbox: { borderRadius: 7 },
   radio: { borderRadius: radius.pill },
+  switch: { width: 50, height: 30, paddingHorizontal: 2, borderRadius: radius.pill },
+  thumb: {
+    alignSelf: 'flex-start',
+    width: 18,
+    height: 18,
+    marginLeft: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.textSecondary,
+  },
+  checkedThumb: { alignSelf: 'flex-end', width: 23, height: 23, backgroundColor: colors.onAccent },
   checked: { backgroundColor: colors.accent, borderColor: colors.accent },
   dot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.onAccent },
 }));

@@ -37,13 +37,10 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactElemen
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // The surrounding frame draws the focus indicator.
   input: {
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
     color: colors.text,

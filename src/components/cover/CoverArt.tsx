@@ -17,14 +17,17 @@ interface CoverArtProps extends CoverDesign {
 }
 
 const MIN_SIZE_FOR_TITLE = 96;
-const LONG_TITLE_LENGTH = 32;
+const LONG_TITLE_COLUMN_COUNT = 30;
+/** CJK characters and emoji, which are about twice as wide as a Latin letter. */
+const WIDE_CHARACTER = /[\u2E80-\u{10FFFF}]/gu;
 
 /** The font size as a fraction of the cover's size. Four lines of a long title end above the motif. */
 function getFontRatio(title: string, hasTitle: boolean): number {
   if (!hasTitle) {
     return 0.32;
   }
-  return title.length > LONG_TITLE_LENGTH ? 0.085 : 0.105;
+  const columnCount = title.length + (title.match(WIDE_CHARACTER)?.length ?? 0);
+  return columnCount > LONG_TITLE_COLUMN_COUNT ? 0.085 : 0.105;
 }
 
 export function CoverArt({

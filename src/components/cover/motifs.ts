@@ -91,7 +91,7 @@ export const MOTIFS = {
       'primary',
       'M25.2 74h1.6v26h-1.6ZM51.2 64h1.6v36h-1.6ZM77.2 76h1.6v24h-1.6ZM52 92q0-12 13-13q-1 12-13 13ZM52 87q0-9-11-10q1 10 11 10ZM26 96q0-8-10-9q1 9 10 9Z',
     ],
-    ['light', createPetals(52, 61, 7.5) + createEllipse(78, 74, 1)],
+    ['light', createPetals(52, 61, 7.5)],
     ['highlight', createPetals(26, 72, 5.5) + createPetals(78, 74, 5) + createEllipse(52, 61, 4.5)],
     ['light', createEllipse(26, 72, 3) + createEllipse(78, 74, 2.8)],
   ],

@@ -5,6 +5,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import {
+  type PropsWithChildren,
   type ReactElement,
   useCallback,
   useContext,
@@ -15,7 +16,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +29,7 @@ import { useToastPlacement } from '../toast/useToastPlacement';
 import { SheetBackground } from './SheetBackground';
 import { RegisterSheetContext } from './sheetContexts';
 import { type SheetContent, SheetFrame } from './SheetFrame';
+import { SheetLayer } from './SheetLayer';
 
 export interface OpenSheetProps extends SheetContent {
   /** Called when the user closes the sheet. The caller then unmounts it or clears `isOpen`. */
@@ -85,12 +87,14 @@ export function OpenSheet({ onClose, isDirty = false, ...content }: OpenSheetPro
     return true;
   });
   useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, []);
+
+  const renderLayer = useCallback(
+    ({ children }: PropsWithChildren) => <SheetLayer sheetId={sheetId}>{children}</SheetLayer>,
+    [sheetId],
+  );
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -121,6 +125,7 @@ export function OpenSheet({ onClose, isDirty = false, ...content }: OpenSheetPro
         topInset={topInset}
         keyboardBlurBehavior="restore"
         animationConfigs={ANIMATION_CONFIG}
+        containerComponent={renderLayer}
         handleComponent={null}
         backgroundComponent={SheetBackground}
         backdropComponent={renderBackdrop}
@@ -135,7 +140,7 @@ export function OpenSheet({ onClose, isDirty = false, ...content }: OpenSheetPro
             <NavigationRouteContext value={route}>
               <SheetFrame
                 {...content}
-                sheetId={sheetId}
+
                 onRequestClose={requestClose}
                 onHeightChange={setHeight}
               />

@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -10,7 +10,8 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useBottomPadding } from '../useBottomPadding';
 import { RowInsetContext } from '../useRowInset';
-import { IsInSheetContext, TopSheetIdContext } from './sheetContexts';
+import { IsInSheetContext } from './sheetContexts';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 export interface SheetContent {
   title: string;
@@ -22,14 +23,12 @@ export interface SheetContent {
 }
 
 interface SheetFrameProps extends SheetContent {
-  sheetId: string;
   onRequestClose: () => void;
   /** Receives the height at which the body would not need to scroll. */
   onHeightChange: (height: number) => void;
 }
 
 export function SheetFrame({
-  sheetId,
   title,
   subtitle,
   leading,
@@ -40,8 +39,7 @@ export function SheetFrame({
 }: SheetFrameProps): ReactElement {
   const styles = useStyles();
   const bottomPaddingStyle = { paddingBottom: useBottomPadding() };
-  // False under another sheet and during the closing animation, when a second tap must do nothing.
-  const isActive = useContext(TopSheetIdContext) === sheetId;
+  const { scrollViewRef, bodyRef, handleViewportLayout } = useFocusedInputScroll();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bodyHeight, setBodyHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -58,9 +56,9 @@ export function SheetFrame({
       <View
         role="dialog"
         aria-label={title}
-        aria-hidden={!isActive}
+
         onAccessibilityEscape={onRequestClose}
-        style={[styles.frame, !isActive && styles.inactive]}
+        style={styles.frame}
       >
         <View
           onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
@@ -82,8 +80,14 @@ export function SheetFrame({
             <IconButton icon={X} label="Close" onPress={onRequestClose} />
           </View>
         </View>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+        <BottomSheetScrollView
+          ref={scrollViewRef}
+          onLayout={handleViewportLayout}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+        >
           <View
+            ref={bodyRef}
             onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
             style={[styles.body, !footer && bottomPaddingStyle]}
           >
@@ -105,7 +109,6 @@ export function SheetFrame({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1 },
-  inactive: { pointerEvents: 'none' },
   header: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   grabber: {
     alignSelf: 'center',

@@ -3,20 +3,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRegistrationStack } from '../useRegistrationStack';
-import { RegisterSheetContext, TopSheetIdContext } from './sheetContexts';
+import { OpenSheetIdsContext, RegisterSheetContext } from './sheetContexts';
 
 /** Hosts the sheets, and hides `children` from screen readers while one is open. */
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
-  const [topSheetId, registerSheet] = useRegistrationStack<string>();
+  const [openSheetIds, registerSheet] = useRegistrationStack<string>();
   return (
     <RegisterSheetContext value={registerSheet}>
-      <TopSheetIdContext value={topSheetId}>
+      <OpenSheetIdsContext value={openSheetIds}>
         <BottomSheetModalProvider>
-          <View aria-hidden={topSheetId !== undefined} collapsable={false} style={styles.content}>
+          <View aria-hidden={openSheetIds.length > 0} collapsable={false} style={styles.content}>
             {children}
           </View>
         </BottomSheetModalProvider>
-      </TopSheetIdContext>
+      </OpenSheetIdsContext>
     </RegisterSheetContext>
   );
 }

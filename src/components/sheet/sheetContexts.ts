@@ -2,8 +2,8 @@ import { createContext } from 'react';
 
 export const IsInSheetContext = createContext(false);
 
-/** The id of the most recently opened sheet that is still open. */
-export const TopSheetIdContext = createContext<string | undefined>(undefined);
+/** The ids of the open sheets, from bottom to top. */
+export const OpenSheetIdsContext = createContext<readonly string[]>([]);
 
 /** Adds a sheet to the stack and returns the function that removes it. */
 export const RegisterSheetContext = createContext<((sheetId: string) => () => void) | null>(null);

@@ -102,7 +102,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   chipsContent: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: 2,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
 }));

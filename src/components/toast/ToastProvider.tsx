@@ -16,7 +16,7 @@ function getTimeout({ actions, chips, tone }: ToastOptions): number {
 /** Shows one toast at a time, above `children` and any sheets among them. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const [placement, registerPlacement] = useRegistrationStack<ToastPlacement>();
+  const [placements, registerPlacement] = useRegistrationStack<ToastPlacement>();
   const controller = useMemo<ToastController>(
     () => ({ showToast: (options) => setToast({ ...options }), hideToast: () => setToast(null) }),
     [],
@@ -36,7 +36,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       <RegisterToastPlacementContext value={registerPlacement}>
         {children}
       </RegisterToastPlacementContext>
-      {toast && <ToastHost toast={toast} placement={placement} onHide={controller.hideToast} />}
+      {toast && (
+        <ToastHost toast={toast} placement={placements.at(-1)} onHide={controller.hideToast} />
+      )}
     </ToastContext>
   );
 }

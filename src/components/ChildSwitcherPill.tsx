@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radius, sizes, spacing } from '@/theme/tokens';
@@ -15,15 +16,18 @@ interface ChildSwitcherPillProps {
   onPress: () => void;
 }
 
+const MAX_FONT_SCALE_WITH_AGE = 1.3;
+
 export function ChildSwitcherPill({ name, age, onPress }: ChildSwitcherPillProps): ReactElement {
   const styles = useStyles();
+  const hasRoomForAge = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_AGE;
   return (
     <Touchable aria-label={`Switch child, ${name}`} onPress={() => onPress()} style={styles.pill}>
       <Avatar name={name} size={32} />
       <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
         {name}
       </Text>
-      {age ? (
+      {age && hasRoomForAge ? (
         <Text variant="metadata" maxFontSizeMultiplier={1.1} style={styles.age}>
           {age}
         </Text>

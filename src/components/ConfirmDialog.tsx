@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +7,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radius, spacing } from '@/theme/tokens';
 
 import { Button } from './Button';
-import { IsInSheetContext } from './sheet/sheetContexts';
+import { IsInSheetContext, IsSheetClosingContext } from './sheet/sheetContexts';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -40,7 +40,8 @@ export function ConfirmDialog({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const safeAreaStyle = { marginTop: top + spacing.lg, marginBottom: bottom + spacing.lg };
-  if (!isOpen) {
+  const isSheetClosing = useContext(IsSheetClosingContext);
+  if (!isOpen || isSheetClosing) {
     return null;
   }
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { radius, spacing } from '@/theme/tokens';
+import { radius, sizes, spacing } from '@/theme/tokens';
 
 import { Icon } from './Icon';
 import { MOOD_ICONS, MOOD_LABELS, MOOD_LEVELS, type MoodLevel } from './moods';
@@ -17,6 +17,7 @@ interface MoodPickerProps {
 
 export function MoodPicker({ value, onChange }: MoodPickerProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
   return (
     <View role="radiogroup" aria-label="Mood" style={styles.row}>
       {MOOD_LEVELS.map((mood) => {
@@ -31,7 +32,13 @@ export function MoodPicker({ value, onChange }: MoodPickerProps): ReactElement {
             style={[styles.option, isSelected && styles.selected]}
           >
             <Icon icon={MOOD_ICONS[mood]} size={28} tone={tone} />
-            <Text variant="tabLabel" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="tabLabel"
+              tone={tone}
+              numberOfLines={1}
+              allowFontScaling={!isNarrow}
+              adjustsFontSizeToFit
+            >
               {MOOD_LABELS[mood]}
             </Text>
           </Touchable>

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radius, sizes, spacing } from '@/theme/tokens';
-import { fonts } from '@/theme/typography';
+import { fonts, MAX_FONT_SCALES } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
@@ -27,6 +27,8 @@ export function TabBar<Key extends string>({
   const styles = useStyles();
   const isDocked = useTheme().platform === 'android';
   const { height, bottomOffset } = useTabBarLayout();
+  const maxFontScale =
+    useWindowDimensions().width < sizes.narrowWindow ? 1 : MAX_FONT_SCALES.tabLabel;
   const barStyle = isDocked
     ? [styles.dockedBar, { height: height + bottomOffset, paddingBottom: bottomOffset }]
     : [styles.floatingBar, { height, bottom: bottomOffset }];
@@ -57,6 +59,7 @@ export function TabBar<Key extends string>({
               variant="tabLabel"
               tone={tone}
               numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScale}
               adjustsFontSizeToFit
               style={isSelected && styles.selectedLabel}
             >
@@ -93,10 +96,10 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     justifyContent: 'center',
   },
   floatingTab: { gap: 3, paddingHorizontal: spacing.xs, borderRadius: radius.pill },
-  dockedTab: { gap: spacing.xs },
+  dockedTab: { minWidth: 56, gap: spacing.xs },
   indicator: {
-    width: 64,
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: 64,
     height: 32,
     alignItems: 'center',
     justifyContent: 'center',

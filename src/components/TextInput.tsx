@@ -1,5 +1,4 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ComponentType, type ReactElement, type Ref, useContext } from 'react';
+import { type ReactElement, type Ref, useContext } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -10,13 +9,11 @@ import { DEFAULT_MAX_FONT_SCALE, fonts, typography } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 import { IsInSheetContext } from './sheet/sheetContexts';
+import { SheetTextInput } from './sheet/SheetTextInput';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
 }
-
-// BottomSheetTextInput forwards its ref to a native input, but declares a gesture-handler type.
-const SheetTextInput = BottomSheetTextInput as ComponentType<TextInputProps>;
 
 /** A themed input without a frame. Inside a Sheet it lets the sheet follow the keyboard. */
 export function TextInput({ style, ...inputProps }: TextInputProps): ReactElement {

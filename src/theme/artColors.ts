@@ -120,6 +120,6 @@ export const ART_COLORS = {
   rose: '#E8879F',
   green: '#4A9E78',
   blue: '#74B2D6',
-  navy: '#25306B',
+  navy: '#3F4FA3',
   white: '#FFFFFF',
 } as const;

@@ -12,6 +12,7 @@ import {
   useEffect,
   useEffectEvent,
   useId,
+  useLayoutEffect,
   useMemo,
   useRef,
   useState,
@@ -19,6 +20,7 @@ import {
 import { BackHandler, Keyboard } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore } from 'zustand';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { durations, spacing } from '@/theme/tokens';
@@ -28,8 +30,9 @@ import { ConfirmDialog } from '../ConfirmDialog';
 import { useToastPlacement } from '../toast/useToastPlacement';
 import { SheetBackground } from './SheetBackground';
 import { RegisterSheetContext } from './sheetContexts';
-import { type SheetContent, SheetFrame } from './SheetFrame';
+import type { SheetContent, SheetFrameProps } from './SheetFrame';
 import { SheetLayer } from './SheetLayer';
+import { SheetOutlet } from './SheetOutlet';
 
 export interface OpenSheetProps extends SheetContent {
   /** Called when the user closes the sheet. The caller then unmounts it or clears `isOpen`. */
@@ -74,6 +77,26 @@ export function OpenSheet({ onClose, isDirty = false, ...content }: OpenSheetPro
     }
   }
 
+  const frameProps: SheetFrameProps = {
+    ...content,
+    onRequestClose: requestClose,
+    onHeightChange: setHeight,
+    dialog: (
+      <ConfirmDialog
+        isOpen={isConfirmingDiscard}
+        isDanger
+        title="Discard changes?"
+        message="What you entered here won’t be saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    ),
+  };
+  const [frameStore] = useState(() => createStore(() => frameProps));
+  useLayoutEffect(() => frameStore.setState(frameProps, true));
+
   // Also fires after the closing animation of an unmounted sheet, when another may be open.
   function handleDismiss(): void {
     if (modalRef.current) {
@@ -115,50 +138,33 @@ export function OpenSheet({ onClose, isDirty = false, ...content }: OpenSheetPro
   );
 
   return (
-    <>
-      <BottomSheetModal
-        ref={modalRef}
-        snapPoints={snapPoints}
-        enableDynamicSizing={false}
-        enablePanDownToClose={!isDirty}
-        stackBehavior="push"
-        topInset={topInset}
-        keyboardBlurBehavior="restore"
-        animationConfigs={ANIMATION_CONFIG}
-        containerComponent={renderLayer}
-        handleComponent={null}
-        backgroundComponent={SheetBackground}
-        backdropComponent={renderBackdrop}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        onDismiss={handleDismiss}
-      >
-        {/* The portal renders at SheetProvider, outside the contexts of the opening screen. */}
-        <ThemeContext value={theme}>
-          <NavigationContext value={navigation}>
-            <NavigationRouteContext value={route}>
-              <SheetFrame
-                {...content}
-
-                onRequestClose={requestClose}
-                onHeightChange={setHeight}
-              />
-            </NavigationRouteContext>
-          </NavigationContext>
-        </ThemeContext>
-      </BottomSheetModal>
-      <ConfirmDialog
-        isOpen={isConfirmingDiscard}
-        isDanger
-        title="Discard changes?"
-        message="What you entered here won’t be saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    </>
+    <BottomSheetModal
+      ref={modalRef}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      enablePanDownToClose={!isDirty}
+      stackBehavior="push"
+      topInset={topInset}
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION_CONFIG}
+      containerComponent={renderLayer}
+      handleComponent={null}
+      backgroundComponent={SheetBackground}
+      backdropComponent={renderBackdrop}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      onDismiss={handleDismiss}
+    >
+      {/* The portal renders at SheetProvider, outside the contexts of the opening screen. */}
+      <ThemeContext value={theme}>
+        <NavigationContext value={navigation}>
+          <NavigationRouteContext value={route}>
+            <SheetOutlet frameStore={frameStore} />
+          </NavigationRouteContext>
+        </NavigationContext>
+      </ThemeContext>
+    </BottomSheetModal>
   );
 }
 

@@ -22,7 +22,8 @@ export interface SheetContent {
   children?: ReactNode;
 }
 
-interface SheetFrameProps extends SheetContent {
+export interface SheetFrameProps extends SheetContent {
+  dialog: ReactNode;
   onRequestClose: () => void;
   /** Receives the height at which the body would not need to scroll. */
   onHeightChange: (height: number) => void;
@@ -34,6 +35,7 @@ export function SheetFrame({
   leading,
   footer,
   children,
+  dialog,
   onRequestClose,
   onHeightChange,
 }: SheetFrameProps): ReactElement {
@@ -103,6 +105,7 @@ export function SheetFrame({
           </View>
         ) : null}
       </View>
+      {dialog}
     </IsInSheetContext>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { durations } from '@/theme/tokens';
 
-import { OpenSheetIdsContext } from './sheetContexts';
+import { IsSheetClosingContext, OpenSheetIdsContext } from './sheetContexts';
 
 interface SheetLayerProps {
   sheetId: string;
@@ -40,7 +40,7 @@ export function SheetLayer({ sheetId, children }: SheetLayerProps): ReactElement
       collapsable={false}
       style={[StyleSheet.absoluteFill, isClosing ? styles.closing : styles.open]}
     >
-      {children}
+      <IsSheetClosingContext value={isClosing}>{children}</IsSheetClosingContext>
       {isClosing && <View style={[StyleSheet.absoluteFill, styles.touchBlocker]} />}
     </View>
   );

@@ -2,6 +2,9 @@ import { createContext } from 'react';
 
 export const IsInSheetContext = createContext(false);
 
+/** True in the content of a sheet that is playing its closing animation. */
+export const IsSheetClosingContext = createContext(false);
+
 /** The ids of the open sheets, from bottom to top. */
 export const OpenSheetIdsContext = createContext<readonly string[]>([]);
 

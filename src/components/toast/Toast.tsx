@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radius, sizes, spacing } from '@/theme/tokens';
@@ -16,6 +16,9 @@ import { Text } from '../Text';
 import type { ToastOptions } from './useToast';
 
 const TONE_ICONS = { success: CircleCheck, info: Info, danger: CircleAlert };
+
+/** The actions move under the message when they would leave it less than this. */
+const MIN_MESSAGE_WIDTH = 120;
 
 interface ToastProps extends ToastOptions {
   onHide: () => void;
@@ -29,10 +32,11 @@ export function Toast({
   onHide,
 }: ToastProps): ReactElement {
   const styles = useStyles();
+  const messageWidthStyle = { flexBasis: MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale };
   return (
     <View onAccessibilityEscape={onHide} style={styles.toast}>
       <View style={styles.row}>
-        <View accessible role="status" style={styles.message}>
+        <View accessible role="status" style={[styles.message, messageWidthStyle]}>
           <Icon icon={TONE_ICONS[tone]} tone={tone === 'danger' ? 'danger' : 'primary'} />
           <Text variant="chip" style={styles.messageText}>
             {message}
@@ -61,7 +65,9 @@ export function Toast({
           style={styles.chips}
           contentContainerStyle={styles.chipsContent}
         >
-          <Text variant="caption">{chips.label}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.2}>
+            {chips.label}
+          </Text>
           {chips.items.map(({ key, ...chip }) => (
             <Chip key={key} icon={chip.isSelected ? Check : Plus} {...chip} />
           ))}

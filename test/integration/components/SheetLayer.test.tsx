@@ -22,7 +22,7 @@ test('a closing sheet ignores taps', () => {
   const onSave = jest.fn();
   renderClosingSheet(onSave);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save', ...INCLUDE_HIDDEN }));
+  fireEvent.press(screen.getByLabelText('Save', INCLUDE_HIDDEN));
 
   expect(onSave).not.toHaveBeenCalled();
 });
@@ -32,5 +32,5 @@ test('a sheet whose closing animation never ends is removed', () => {
 
   act(() => jest.advanceTimersByTime(1000));
 
-  expect(screen.queryByRole('button', { name: 'Save', ...INCLUDE_HIDDEN })).toBeNull();
+  expect(screen.queryByLabelText('Save', INCLUDE_HIDDEN)).toBeNull();
 });

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radius, sizes, spacing } from '@/theme/tokens';
-import { fonts, MAX_FONT_SCALES } from '@/theme/typography';
+import { fonts } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
@@ -27,8 +27,7 @@ export function TabBar<Key extends string>({
   const styles = useStyles();
   const isDocked = useTheme().platform === 'android';
   const { height, bottomOffset } = useTabBarLayout();
-  const maxFontScale =
-    useWindowDimensions().width < sizes.narrowWindow ? 1 : MAX_FONT_SCALES.tabLabel;
+  const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
   const barStyle = isDocked
     ? [styles.dockedBar, { height: height + bottomOffset, paddingBottom: bottomOffset }]
     : [styles.floatingBar, { height, bottom: bottomOffset }];
@@ -52,14 +51,22 @@ export function TabBar<Key extends string>({
               isSelected && !isDocked && styles.selected,
             ]}
           >
-            <View style={isDocked && [styles.indicator, isSelected && styles.selected]}>
+            <View
+              style={
+                isDocked && [
+                  styles.indicator,
+                  isNarrow && styles.narrowIndicator,
+                  isSelected && styles.selected,
+                ]
+              }
+            >
               <Icon icon={icon} size={22} tone={tone} />
             </View>
             <Text
               variant="tabLabel"
               tone={tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={maxFontScale}
+              allowFontScaling={!isNarrow}
               adjustsFontSizeToFit
               style={isSelected && styles.selectedLabel}
             >
@@ -96,16 +103,16 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     justifyContent: 'center',
   },
   floatingTab: { gap: 3, paddingHorizontal: spacing.xs, borderRadius: radius.pill },
-  dockedTab: { minWidth: 56, gap: spacing.xs },
+  dockedTab: { gap: spacing.xs },
   indicator: {
-    width: '100%',
-    maxWidth: 64,
+    width: 64,
     height: 32,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.button,
     overflow: 'hidden',
   },
+  narrowIndicator: { width: 56 },
   selected: { backgroundColor: colors.accentTint },
   selectedLabel: { fontFamily: fonts.semibold },
 }));

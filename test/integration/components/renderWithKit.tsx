@@ -1,5 +1,6 @@
 import { render } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SheetProvider } from '@/components/sheet/SheetProvider';
 import { ToastProvider } from '@/components/toast/ToastProvider';
@@ -7,11 +8,13 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 
 function KitProviders({ children }: PropsWithChildren): ReactElement {
   return (
-    <ThemeProvider scheme="light" accentColor="violet">
-      <ToastProvider>
-        <SheetProvider>{children}</SheetProvider>
-      </ToastProvider>
-    </ThemeProvider>
+    <GestureHandlerRootView>
+      <ThemeProvider scheme="light" accentColor="violet">
+        <ToastProvider>
+          <SheetProvider>{children}</SheetProvider>
+        </ToastProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
   );
 }
 

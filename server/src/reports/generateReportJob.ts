@@ -7,6 +7,9 @@ import { computeStatistics } from './computeStatistics.js';
 import { type MonthlyReport, monthlyReports } from './schema.js';
 import { validateReportText } from './validateReportText.js';
 
+/** Runs after jobs of the default priority, 0. */
+export const BACKLOG_PRIORITY = 10;
+
 /** The retries run 1, 6 and 24 hours after the first attempt. */
 const RETRY_DELAY_HOURS = [1, 5, 18];
 const MS_PER_HOUR = 3_600_000;
@@ -53,7 +56,7 @@ async function recordFailure(
     if (rowCount === 0 || !delayHours) return;
 
     const runAt = new Date(clock.now().getTime() + delayHours * MS_PER_HOUR);
-    const options = { runAt };
+    const options = { runAt, priority: BACKLOG_PRIORITY };
     await enqueueJob(transaction, generateReportJob, { reportId, attempt: attempt + 1 }, options);
   });
 }

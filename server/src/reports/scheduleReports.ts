@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database/connection.js';
 import { defineCronJob, enqueueJob } from '../jobs/defineJob.js';
-import { generateReportJob } from './generateReportJob.js';
+import { BACKLOG_PRIORITY, generateReportJob } from './generateReportJob.js';
 
 const PLATINUM_HISTORY_MONTH_COUNT = 12;
 
@@ -11,7 +11,7 @@ const PLATINUM_HISTORY_MONTH_COUNT = 12;
  * readings. A month that was empty is queued once readings for it arrive. Everything is derived
  * from stored state, so a repeated, concurrent or late call is harmless.
  *
- * With `userId`, only that account's passes are considered.
+ * With `userId`, only that account's passes are considered, and its reports skip the backlog.
  */
 export async function scheduleReports(
   transaction: Queryable,
@@ -69,8 +69,9 @@ export async function scheduleReports(
       where monthly_reports.status = 'empty'
     returning id, status`);
 
+  const priority = userId === undefined ? BACKLOG_PRIORITY : 0;
   for (const { id } of rows.filter((row) => row.status === 'preparing')) {
-    await enqueueJob(transaction, generateReportJob, { reportId: id, attempt: 1 });
+    await enqueueJob(transaction, generateReportJob, { reportId: id, attempt: 1 }, { priority });
   }
 }
 

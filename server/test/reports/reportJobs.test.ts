@@ -212,6 +212,20 @@ describe('schedule', () => {
     expect((await listReports()).map((report) => report.status)).toEqual(Array(8).fill('ready'));
     expect(generateReport).toHaveBeenCalledTimes(8);
   });
+
+  it("writes a new member's report before the backlog", async () => {
+    await buyLongPass('gold');
+    await createShelf([DECEMBER]);
+    await scheduleReportsJob.run(app.dependencies);
+    owner = await createTestAccount(app);
+    await createShelf([DECEMBER, DECEMBER]);
+    await buyPass(app, owner, 'gold');
+
+    await app.runDueJobs();
+
+    const readingCounts = generateReport.mock.calls.map(([{ totals }]) => totals.readingCount);
+    expect(readingCounts).toEqual([2, 1]);
+  });
 });
 
 describe('failures', () => {

@@ -28,6 +28,7 @@ async function getCurrentPurchases(): Promise<PurchaseProof[]> {
 }
 
 export const billing: Billing = {
+  store: STORE,
   async getTiers() {
     const products = await NativeStoreBilling.getProducts(PAID_TIERS.map(getProductId));
     return PAID_TIERS.flatMap((tier) => {

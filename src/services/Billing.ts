@@ -19,6 +19,8 @@ export type PurchaseResult =
 
 /** The app store's billing. A call rejects when the store is unavailable or the purchase fails. */
 export interface Billing {
+  /** The store that this phone buys from. */
+  store: PurchaseProof['store'];
   getTiers(): Promise<TierOffer[]>;
   /** The store records `userId` with the purchase. */
   purchase(tier: PaidTier, userId: string): Promise<PurchaseResult>;

@@ -12,6 +12,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+// React Native's mock omits the commands that a press on an Android ripple sends.
+jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
+  __esModule: true,
+  default: jest.requireActual<{ default: unknown }>(
+    '@react-native/jest-preset/jest/mocks/ViewNativeComponent',
+  ).default,
+  Commands: { hotspotUpdate: jest.fn(), setPressed: jest.fn() },
+}));
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

@@ -140,6 +140,7 @@ describe('CSV files', () => {
     ['with a byte order mark and CRLF', `\uFEFF${csv.replaceAll('\n', '\r\n')}`],
     ['in UTF-16', Buffer.from(`\uFEFF${csv}`, 'utf16le')],
     ['with a title row and empty rows', `Our books\n\n${csv},,,\n\n`],
+    ['with a decimal ISBN', csv.replace(ISBN, `${ISBN}.0`)],
     ['with an ISBN formula', csv.replace(ISBN, `="${ISBN}"`)],
     [
       'with semicolons and other columns',

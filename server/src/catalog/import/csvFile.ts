@@ -31,6 +31,8 @@ export interface CsvLayout {
 }
 
 const ISBN_COLUMNS = ['isbn13', 'isbn', 'isbn10'];
+// Exports write an ISBN as ="0394800168", as '0394800168 or as 9780394800165.0.
+const ISBN_CELL_MARKUP = /[="']|\.0$/g;
 
 /** Finds the header row, which has an ISBN and a title column, in the first bytes of a file. */
 export function detectCsvLayout(head: Buffer): CsvLayout | null {
@@ -64,8 +66,9 @@ function parseCsvRow(cells: string[], { columnNames }: CsvLayout): ParseResult {
   }
   const isbnTexts = getCells(ISBN_COLUMNS);
   if (isbnTexts.length === 0) return { type: 'skipped', reason: 'no ISBN' };
-  // Spreadsheets keep an ISBN as text with ="0394800168" or a leading apostrophe.
-  const [isbn] = isbnTexts.flatMap((text) => normalizeIsbn(text.replace(/[="']/g, '')) ?? []);
+  const [isbn] = isbnTexts.flatMap(
+    (text) => normalizeIsbn(text.replace(ISBN_CELL_MARKUP, '')) ?? [],
+  );
   if (isbn === undefined) return { type: 'skipped', reason: 'invalid ISBN' };
   const title = cleanText(getCells(['title'])[0], MAX_TITLE_LENGTH);
   if (title === null) return { type: 'skipped', reason: 'no title' };

@@ -1,5 +1,6 @@
 // Dumps are unsorted and larger than memory, so records are joined in temporary tables.
 import { basename } from 'node:path';
+import { Readable } from 'node:stream';
 
 import type pg from 'pg';
 
@@ -39,12 +40,11 @@ async function insertRecords(client: pg.ClientBase, records: SourceRecord[]): Pr
   }
 }
 
-export async function stageFile(
-  client: pg.ClientBase,
+async function* readBatches(
   file: SourceFile,
   report: ImportReport,
   onProgress: (message: string) => void,
-): Promise<void> {
+): AsyncIterable<SourceRecord[]> {
   const fileName = basename(file.path);
   let batch: SourceRecord[] = [];
   for await (const { lineNumber, result } of file.readLines()) {
@@ -55,10 +55,23 @@ export async function stageFile(
     report.recordCounts[result.type] += 1;
     batch.push(result);
     if (batch.length === BATCH_SIZE) {
-      await insertRecords(client, batch);
-      batch = [];
       onProgress(`Reading ${fileName}: line ${formatCount(lineNumber)}`);
+      yield batch;
+      batch = [];
     }
   }
-  await insertRecords(client, batch);
+  yield batch;
+}
+
+export async function stageFile(
+  client: pg.ClientBase,
+  file: SourceFile,
+  report: ImportReport,
+  onProgress: (message: string) => void,
+): Promise<void> {
+  // The stream reads ahead, so the next batch is parsed while PostgreSQL inserts this one.
+  const batches: AsyncIterable<SourceRecord[]> = Readable.from(
+    readBatches(file, report, onProgress),
+  );
+  for await (const batch of batches) await insertRecords(client, batch);
 }

@@ -24,10 +24,18 @@ const UPSERT_BOOKS = `
   where (excluded.is_curated or not catalog_books.is_curated)
     and (${STORED_VALUES}) is distinct from (${NEW_VALUES})`;
 
-/** Upserts the books and stages their terms. Returns the number of books added or changed. */
-export async function storeBooks(client: pg.ClientBase, books: ResolvedBook[]): Promise<number> {
+export interface IndexedBook extends ResolvedBook {
+  title_key: string;
+  search_tokens: string;
+}
+
+/** Adds the search columns to the books, and stages their terms. */
+export async function indexBooks(
+  client: pg.ClientBase,
+  books: ResolvedBook[],
+): Promise<IndexedBook[]> {
   const termCounts = new Map<string, number>();
-  const rows = books.map((book) => {
+  const indexedBooks = books.map((book) => {
     const words = [...getIndexedWords(book.title), ...getIndexedWords(book.author ?? '')];
     for (const term of new Set(words.filter(isCorrectableWord))) {
       termCounts.set(term, (termCounts.get(term) ?? 0) + 1);
@@ -42,7 +50,12 @@ export async function storeBooks(client: pg.ClientBase, books: ResolvedBook[]): 
     [...termCounts.keys()],
     [...termCounts.values()],
   ]);
-  const { rowCount } = await client.query(UPSERT_BOOKS, [JSON.stringify(rows)]);
+  return indexedBooks;
+}
+
+/** Returns the number of books added or changed. */
+export async function storeBooks(pool: pg.Pool, books: IndexedBook[]): Promise<number> {
+  const { rowCount } = await pool.query(UPSERT_BOOKS, [JSON.stringify(books)]);
   return rowCount ?? 0;
 }
 

@@ -36,6 +36,17 @@ it('serves requests again after PostgreSQL terminates its connections', async ()
   await vi.waitFor(() => app.request.get('/health').expect(200), { timeout: 10_000 });
 });
 
+it('releases a connection that fails at the start of a transaction', async () => {
+  const app = await createTestApp();
+  onTestFinished(app.close);
+  const pool = app.database.$client;
+  pool.once('acquire', (client) => void client.end());
+
+  await expect(app.database.transaction(() => Promise.resolve())).rejects.toThrow('begin');
+
+  expect(pool.totalCount).toBe(pool.idleCount);
+});
+
 it('creates a missing development database', async () => {
   const database = await createTemporaryDatabase();
   await database.drop();

@@ -8,6 +8,7 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The database or an open transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
+const CASING = 'snake_case';
 const CONNECTION_TIMEOUT_MS = 5_000;
 
 export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
@@ -27,5 +28,16 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const database = drizzle({ client: pool, casing: CASING });
+  // Drizzle 0.45 does not release a pooled client whose BEGIN fails, as it does on a dead
+  // connection, so a failover would exhaust the pool. Given a client, it leaves the release to us.
+  database.transaction = async (callback, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing: CASING }).transaction(callback, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }

@@ -45,7 +45,13 @@ await runMain(async () => {
   const shutdownSignal = waitForShutdownSignal();
   logger.info({ address: server.address() }, 'Server started');
 
-  logger.info({ signal: await shutdownSignal }, 'Server stopping');
+  const signal = await Promise.race([shutdownSignal, worker.ended]);
+  if (signal) {
+    logger.info({ signal }, 'Server stopping');
+  } else {
+    logger.fatal('Server stopping, because the job worker ended');
+    process.exitCode = 1;
+  }
   await Promise.all([closeHttpServer(server), worker.stop()]);
   await database.$client.end();
   logger.info('Server stopped');

@@ -10,6 +10,8 @@ const JOB_CONCURRENCY = 2;
 const WORKER_POOL_SIZE = JOB_CONCURRENCY + 1;
 
 export interface Worker {
+  /** Resolves when the worker ends, which it also does by itself after a fatal error. */
+  ended: Promise<void>;
   /** Waits for the running jobs. */
   stop(): Promise<void>;
 }
@@ -42,9 +44,12 @@ export async function startWorker(dependencies: Dependencies, jobs: Job[]): Prom
     taskList: createTaskList(dependencies, jobs),
     parsedCronItems: parseCronItems(createCronItems(jobs)),
   });
+  let isRunning = true;
+  runner.events.once('stop', () => (isRunning = false));
   return {
+    ended: runner.promise,
     async stop() {
-      await runner.stop();
+      if (isRunning) await runner.stop();
       await pool.end();
     },
   };

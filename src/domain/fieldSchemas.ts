@@ -13,7 +13,7 @@ import {
   MAX_TAG_LENGTH,
   MAX_TITLE_LENGTH,
 } from './limits';
-import { ACCENT_COLORS, MOODS } from './records';
+import { ACCENT_COLORS, BOOK_LISTS, MOODS } from './records';
 
 // Each schema takes a form's text and gives a record's value. Messages are shown beside the field.
 
@@ -54,7 +54,13 @@ export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name
 
 export const tagSchema = createTextSchema(MAX_TAG_LENGTH).min(1, 'Enter a tag.');
 
-export const INVALID_ISBN_MESSAGE = 'An ISBN has 10 digits, or 13 that start with 978 or 979.';
+const INVALID_ISBN_MESSAGE = 'An ISBN has 10 digits, or 13 that start with 978 or 979.';
+
+export const tagFormSchema = z.object({ tag: tagSchema });
+
+export const isbnFormSchema = z.object({
+  isbn: z.string().transform(normalizeIsbn).pipe(z.string(INVALID_ISBN_MESSAGE)),
+});
 
 export const childFormSchema = z.object({
   name: nameSchema,
@@ -73,6 +79,19 @@ export const bookFormSchema = z.object({
   note: createOptionalTextSchema(MAX_NOTE_LENGTH),
   tags: z.array(tagSchema).max(MAX_TAG_COUNT, `A book can have up to ${MAX_TAG_COUNT} tags.`),
   coverPhotoId: z.string().nullable(),
+});
+
+export const manualBookFormSchema = bookFormSchema.extend({
+  list: z.enum(BOOK_LISTS),
+  siblingShelfIds: z.array(z.string()),
+});
+
+/** The choices for a book whose details come from a lookup. */
+export const bookOptionsFormSchema = manualBookFormSchema.omit({
+  title: true,
+  author: true,
+  publisher: true,
+  isbn: true,
 });
 
 export const readingFormSchema = z.object({

@@ -10,6 +10,7 @@ import { useApp } from './AppContext';
 import type { LibraryState } from './libraryStore';
 import { findSelectedChildShelf } from './preferences';
 import { canEditShelf } from './sharingDocuments';
+import { listEditableChildShelves } from './shelfActions';
 
 /** `select` must return a primitive or a stable reference; derive new objects in `useMemo`. */
 export function useLibraryState<Value>(select: (state: LibraryState) => Value): Value {
@@ -38,17 +39,22 @@ export function useSelectedChildShelf(): ChildShelf {
   return childShelf;
 }
 
+export function useHasChild(): boolean {
+  return useLibrary((library) => listChildShelves(library).length > 0);
+}
+
 export function useCanEditShelf(shelfId: string): boolean {
   return useLibraryState((state) => canEditShelf(state, shelfId));
 }
 
 /** The children whose shelves this user can write to. */
 export function useEditableChildShelves(): readonly ChildShelf[] {
-  return useLibraryState(
-    useShallow((state) =>
-      listChildShelves(state.library).filter(({ shelf }) => canEditShelf(state, shelf.id)),
-    ),
-  );
+  return useLibraryState(useShallow(listEditableChildShelves));
+}
+
+/** The editable children other than the one of `shelfId`. */
+export function useEditableSiblings(shelfId: string): readonly ChildShelf[] {
+  return useEditableChildShelves().filter(({ shelf }) => shelf.id !== shelfId);
 }
 
 /** Updates each minute and when the app returns to the foreground. */

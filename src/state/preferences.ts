@@ -26,9 +26,15 @@ export const supporterSortModesDocument: StoredDocument<Readonly<Record<string, 
   defaultValue: {},
 };
 
+export type AddBookMethod = 'keyword' | 'barcode';
+
+export const addBookMethodDocument: StoredDocument<AddBookMethod> = {
+  name: 'addBookMethod',
+  defaultValue: 'barcode',
+};
+
 /** The choices from the previous book that was added. */
 export interface AddBookPreferences {
-  method: 'keyword' | 'barcode';
   list: BookList;
   tags: string[];
   /** All shelves that received the book. */
@@ -37,7 +43,7 @@ export interface AddBookPreferences {
 
 export const addBookPreferencesDocument: StoredDocument<AddBookPreferences> = {
   name: 'addBookPreferences',
-  defaultValue: { method: 'barcode', list: 'read', tags: [], shelfIds: [] },
+  defaultValue: { list: 'read', tags: [], shelfIds: [] },
 };
 
 /** The selected child, else the first one. Undefined on a phone with no child. */

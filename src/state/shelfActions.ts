@@ -4,6 +4,7 @@ import {
   markChildDeleted,
   setSortMode,
 } from '@/domain/commands/childCommands';
+import { type ChildShelf, listChildShelves } from '@/domain/library/queries';
 import { eraseShelf } from '@/domain/library/shelfRecords';
 import type { Shelf, SortMode } from '@/domain/records';
 import { readDocument, type Snapshot } from '@/storage/snapshot';
@@ -11,6 +12,10 @@ import { readDocument, type Snapshot } from '@/storage/snapshot';
 import type { LibraryStore } from './libraryStore';
 import { selectedShelfIdDocument, supporterSortModesDocument } from './preferences';
 import { canEditShelf, shelfConnectionsDocument } from './sharingDocuments';
+
+export function listEditableChildShelves(snapshot: Snapshot): ChildShelf[] {
+  return listChildShelves(snapshot.library).filter(({ shelf }) => canEditShelf(snapshot, shelf.id));
+}
 
 // Each action resolves to whether its change was stored.
 

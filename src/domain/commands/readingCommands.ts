@@ -110,7 +110,7 @@ export function copyReadingToSiblings(
 /** An unchanged time is not validated, so a reading from a phone with a fast clock is editable. */
 export function editReading(
   context: CommandContext,
-  input: ReadingInput & Pick<Reading, 'mood' | 'comment'> & { readingId: string },
+  input: Pick<ReadingInput, 'readAt'> & Pick<Reading, 'mood' | 'comment'> & { readingId: string },
 ): RecordChange[] {
   const reading = requireRecord(context.library, 'reading', input.readingId);
   const book = requireLiveBook(context.library, reading.bookId);
@@ -123,10 +123,7 @@ export function editReading(
     assertNotFuture(context, fields.readAt);
     assertNotBeforeBirthday(context, book.shelfId, fields.readAt);
   }
-  return [
-    { recordType: 'reading', record: { ...reading, ...fields, deleted: false } },
-    ...createSiblingReadings(context, book, fields, input.siblingShelfIds),
-  ];
+  return [{ recordType: 'reading', record: { ...reading, ...fields, deleted: false } }];
 }
 
 export function deleteReading({ library }: CommandContext, readingId: string): RecordChange[] {

@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+function getIsForeground(): boolean {
+  return AppState.currentState !== 'background';
+}
+
+export function useIsForeground(): boolean {
+  return useSyncExternalStore(subscribeToAppState, getIsForeground);
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { Cover } from '@/components/cover/Cover';
+import type { Book } from '@/domain/records';
+import { useApp } from '@/state/AppContext';
+
+interface BookCoverProps {
+  book: Pick<Book, 'title' | 'coverUrl'> & Partial<Pick<Book, 'coverPhotoId'>>;
+  size: number;
+}
+
+export function BookCover({ book, size }: BookCoverProps): ReactElement {
+  const { serverUrl } = useApp().services;
+  // Only a path is accepted, so a cover cannot be requested from another host.
+  const catalogUri = book.coverUrl?.startsWith('/') ? serverUrl + book.coverUrl : null;
+  return <Cover title={book.title} size={size} imageUri={catalogUri} />;
+}

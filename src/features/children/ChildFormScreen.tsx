@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { StackScreen } from '@/components/StackScreen';
+import type { ChildFields } from '@/domain/commands/childCommands';
+import { useDiscardGuard } from '@/features/forms/useDiscardGuard';
+import { useFormSubmission } from '@/features/forms/useFormSubmission';
+import { AccentScope } from '@/theme/AccentScope';
+
+import { AccentColorField } from './AccentColorField';
+import { ChildNameAndBirthdayFields } from './ChildNameAndBirthdayFields';
+import { useChildForm } from './useChildForm';
+
+interface ChildFormScreenProps {
+  title: string;
+  saveLabel: string;
+  child?: ChildFields;
+  onSave: (fields: ChildFields) => Promise<unknown>;
+  /** Shown below the fields. */
+  children?: ReactNode;
+}
+
+export function ChildFormScreen({
+  title,
+  saveLabel,
+  child,
+  onSave,
+  children,
+}: ChildFormScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const form = useChildForm(child);
+  const [name, accentColor] = useWatch({ control: form.control, name: ['name', 'accentColor'] });
+  const { submitForm } = useFormSubmission(form);
+  const { discardDialog, allowLeaving } = useDiscardGuard(form.formState.isDirty);
+
+  async function saveChild(fields: ChildFields): Promise<void> {
+    await onSave(fields);
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <AccentScope accentColor={accentColor}>
+      <StackScreen
+        title={title}
+        onBack={navigation.goBack}
+        footer={<Button label={saveLabel} onPress={() => submitForm(saveChild)} />}
+      >
+        <View style={styles.avatar}>
+          <Avatar name={name.trim() || '?'} size={84} />
+        </View>
+        <ChildNameAndBirthdayFields form={form} />
+        <AccentColorField form={form} />
+        {children}
+        {discardDialog}
+      </StackScreen>
+    </AccentScope>
+  );
+}
+
+const styles = StyleSheet.create({ avatar: { alignItems: 'center' } });

@@ -1,0 +1,89 @@
+import { type ReactElement, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { Touchable } from '@/components/Touchable';
+import type { Book } from '@/domain/records';
+import { BookCover } from '@/features/books/BookCover';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/tokens';
+
+const COLUMN_COUNT = 3;
+const SELECTION_BORDER_WIDTH = 2;
+const CELL_PADDING = 3;
+
+interface ReorderGridProps {
+  books: Book[];
+  selectedBookId: string;
+  onSelect: (bookId: string) => void;
+  /** `index` is the book's new index in `books`. */
+  onDrop: (bookId: string, index: number) => void;
+}
+
+/** Mounts all of `books`, and starts scrolled to the selected one. */
+export function ReorderGrid({
+  books,
+  selectedBookId,
+  onSelect,
+  onDrop,
+}: ReorderGridProps): ReactElement {
+  const styles = useStyles();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const hasScrolledRef = useRef(false);
+  const cellSize = (useWindowDimensions().width - 2 * spacing.lg) / COLUMN_COUNT;
+  const coverSize = cellSize - 2 * (SELECTION_BORDER_WIDTH + CELL_PADDING);
+
+  function scrollToSelection(_contentWidth: number, contentHeight: number): void {
+    const selectedIndex = books.findIndex((book) => book.id === selectedBookId);
+    const y = Math.max(0, Math.floor(selectedIndex / COLUMN_COUNT) - 1) * cellSize;
+    // The grid reports its full height only after it has measured its cells.
+    if (hasScrolledRef.current || contentHeight <= y) return;
+    hasScrolledRef.current = true;
+    scrollRef.current?.scrollTo({ y, animated: false });
+  }
+
+  function renderCell({ item: book }: { item: Book }): ReactElement {
+    const isSelected = book.id === selectedBookId;
+    return (
+      <Touchable
+        role="radio"
+        aria-label={book.title}
+        aria-checked={isSelected}
+        onPress={() => onSelect(book.id)}
+        style={[styles.cell, isSelected && styles.selectedCell]}
+      >
+        <BookCover book={book} size={coverSize} />
+      </Touchable>
+    );
+  }
+
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      contentContainerStyle={styles.content}
+      onContentSizeChange={scrollToSelection}
+    >
+      <Sortable.Grid
+        data={books}
+        columns={COLUMN_COUNT}
+        keyExtractor={(book) => book.id}
+        renderItem={renderCell}
+        scrollableRef={scrollRef}
+        hapticsEnabled
+        onDragEnd={({ key, toIndex }) => onDrop(key, toIndex)}
+      />
+    </Animated.ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  cell: {
+    padding: CELL_PADDING,
+    borderWidth: SELECTION_BORDER_WIDTH,
+    borderRadius: spacing.lg,
+    borderColor: colors.background,
+  },
+  selectedCell: { borderColor: colors.accent },
+}));

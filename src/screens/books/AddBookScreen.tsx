@@ -1,0 +1,124 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { StackScreen } from '@/components/StackScreen';
+import { bookOptionsFormSchema } from '@/domain/fieldSchemas';
+import { BarcodePanel } from '@/features/addBook/BarcodePanel';
+import { FoundBookCard } from '@/features/addBook/FoundBookCard';
+import { KeywordPanel } from '@/features/addBook/KeywordPanel';
+import { LookupStatus } from '@/features/addBook/LookupStatus';
+import { ManualEntryButtons } from '@/features/addBook/ManualEntryButtons';
+import { SaveBookButtons } from '@/features/addBook/SaveBookButtons';
+import { useBookSelection } from '@/features/addBook/useBookSelection';
+import { useDefaultBookOptions } from '@/features/addBook/useDefaultBookOptions';
+import { type SaveMode, useSaveNewBook } from '@/features/addBook/useSaveNewBook';
+import { useFormSubmission } from '@/features/forms/useFormSubmission';
+import type { RootRouteParams, ScreenProps } from '@/navigation/routes';
+import { useApp } from '@/state/AppContext';
+import { useDocument } from '@/state/hooks';
+import { type AddBookMethod, addBookMethodDocument } from '@/state/preferences';
+
+const METHOD_OPTIONS = [
+  { value: 'keyword', label: 'Keyword' },
+  { value: 'barcode', label: 'Barcode' },
+] as const;
+
+export function AddBookScreen({ route, navigation }: ScreenProps<'AddBook'>): ReactElement {
+  const { store } = useApp();
+  const lastMethod = useDocument(addBookMethodDocument);
+  const [method, setMethod] = useState(route.params?.method ?? lastMethod);
+  const [keywords, setKeywords] = useState('');
+  const { selection, selectIsbn, selectResult, clearSelection, deletedBookSheet } =
+    useBookSelection();
+  const foundBook = selection?.status === 'found' ? selection.book : null;
+
+  const defaultValues = useDefaultBookOptions(route.params?.list);
+  const form = useForm({ resolver: zodResolver(bookOptionsFormSchema), defaultValues });
+  const { submitForm, unlockForm } = useFormSubmission(form);
+  const { saveNewBook, returnToList } = useSaveNewBook();
+
+  function changeMethod(nextMethod: AddBookMethod): void {
+    clearSelection();
+    setMethod(nextMethod);
+    void store.writeDocument(addBookMethodDocument, () => nextMethod);
+  }
+
+  function enterManually(details: RootRouteParams['ManualBook']['details']): void {
+    clearSelection();
+    navigation.navigate('ManualBook', { details, list: form.getValues('list') });
+  }
+
+  function saveFoundBook(mode: SaveMode): void {
+    if (!foundBook) return;
+    submitForm(async (options) => {
+      const coverPhotoId = options.coverPhotoId ?? foundBook.coverPhotoId ?? null;
+      const savedList = await saveNewBook({ ...foundBook, ...options, coverPhotoId }, mode);
+      if (mode !== 'addAnother') return returnToList(savedList);
+      clearSelection();
+      form.reset({ ...form.getValues(), note: '', coverPhotoId: null });
+      unlockForm();
+    });
+  }
+
+  const isSearching = method === 'keyword' && !selection;
+  const typedDetails = selection
+    ? { isbn: selection.isbn }
+    : isSearching
+      ? { title: keywords }
+      : {};
+
+  return (
+    <FormProvider {...form}>
+      <StackScreen
+        title="Add a book"
+        onBack={navigation.goBack}
+        footer={
+          foundBook && (
+            <SaveBookButtons
+              addAnotherLabel={`Save and ${method === 'barcode' ? 'scan' : 'add'} another`}
+              onSave={saveFoundBook}
+            />
+          )
+        }
+      >
+        <SegmentedControl
+          label="How to find the book"
+          options={METHOD_OPTIONS}
+          value={method}
+          onChange={changeMethod}
+        />
+        {method === 'barcode' && (
+          <BarcodePanel
+            isCompact={selection !== null}
+            onIsbn={selectIsbn}
+            onSearchByKeyword={() => changeMethod('keyword')}
+          />
+        )}
+        <ManualEntryButtons
+          onIsbn={selectIsbn}
+          onEnterManually={() => enterManually(foundBook ?? typedDetails)}
+        />
+        {isSearching && (
+          <KeywordPanel
+            keywords={keywords}
+            onChangeKeywords={setKeywords}
+            onSelect={selectResult}
+            onEnterManually={() => enterManually(typedDetails)}
+          />
+        )}
+        {foundBook && <FoundBookCard book={foundBook} onDismiss={clearSelection} />}
+        {selection && selection.status !== 'found' && (
+          <LookupStatus
+            status={selection.status}
+            subject={`ISBN ${selection.isbn}`}
+            onRetry={selection.retry}
+            onEnterManually={() => enterManually(typedDetails)}
+          />
+        )}
+        {deletedBookSheet}
+      </StackScreen>
+    </FormProvider>
+  );
+}

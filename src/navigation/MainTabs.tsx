@@ -1,0 +1,44 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Library from 'lucide-react-native/icons/library';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+
+import { TabBar } from '@/components/TabBar';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { ShelfScreen } from '@/screens/shelf/ShelfScreen';
+import { WantToReadScreen } from '@/screens/shelf/WantToReadScreen';
+
+import type { TabRouteParams } from './routes';
+
+const Tabs = createBottomTabNavigator<TabRouteParams>();
+
+const TABS = [
+  { key: 'Shelf', label: 'Shelf', icon: Library, screen: ShelfScreen },
+  { key: 'WantToRead', label: 'Want to Read', icon: Bookmark, screen: WantToReadScreen },
+  { key: 'Settings', label: 'Settings', icon: Settings, screen: SettingsScreen },
+] as const;
+
+function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  function selectTab(name: string): void {
+    // Lists scroll to the top on this event; see `useScrollToTop`.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+  const selectedKey = state.routeNames[state.index] ?? 'Shelf';
+  return <TabBar tabs={TABS} selectedKey={selectedKey} onSelect={selectTab} />;
+}
+
+export function MainTabs(): ReactElement {
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
+      {TABS.map(({ key, screen }) => (
+        <Tabs.Screen key={key} name={key} component={screen} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,47 @@
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { SheetProvider } from '@/components/sheet/SheetProvider';
+import { ToastProvider } from '@/components/toast/ToastProvider';
+import { ReadingSheetProvider } from '@/features/readings/ReadingSheetProvider';
+import { SaveFailureNotice } from '@/features/shell/SaveFailureNotice';
+import { useClockRefresh } from '@/features/shell/useClockRefresh';
+import { FirstLaunchScreen } from '@/screens/startup/FirstLaunchScreen';
+import { useHasChild } from '@/state/hooks';
+import { useNavigationTheme } from '@/theme/useNavigationTheme';
+
+import { renderLibraryScreens } from './libraryScreens';
+import { MainTabs } from './MainTabs';
+import { Stack } from './Stack';
+
+const RESTORE_STATE = { routes: [{ name: 'Home' }, { name: 'Restore' }] };
+
+function HomeScreen(): ReactElement {
+  return useHasChild() ? <MainTabs /> : <FirstLaunchScreen />;
+}
+
+export function RootNavigator({ opensRestore }: { opensRestore: boolean }): ReactElement {
+  const navigationTheme = useNavigationTheme();
+  const hasChild = useHasChild();
+  useClockRefresh();
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={opensRestore ? RESTORE_STATE : undefined}
+    >
+      <ToastProvider>
+        <SheetProvider>
+          <ReadingSheetProvider>
+            <SaveFailureNotice>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Home" component={HomeScreen} />
+                {hasChild && renderLibraryScreens()}
+              </Stack.Navigator>
+            </SaveFailureNotice>
+          </ReadingSheetProvider>
+        </SheetProvider>
+      </ToastProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,47 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Book, BookList } from '@/domain/records';
+import type { AddBookMethod } from '@/state/preferences';
+
+export type TabRouteParams = {
+  Shelf: undefined;
+  WantToRead: undefined;
+  Ranking: undefined;
+  Goals: undefined;
+  Settings: undefined;
+};
+
+type CoreRouteParams = {
+  /** First launch on a phone with no child, else the tabs. */
+  Home: NavigatorScreenParams<TabRouteParams> | undefined;
+  AddBook: { method?: AddBookMethod; list?: BookList } | undefined;
+  ManualBook: {
+    details: Partial<Pick<Book, 'isbn' | 'title' | 'author' | 'publisher' | 'coverUrl'>>;
+    list?: BookList;
+  };
+  BookDetail: { bookId: string };
+  EditBook: { bookId: string };
+  ReorderShelf: { bookId: string };
+  Children: undefined;
+  AddChild: undefined;
+  EditChild: { shelfId: string };
+  Tags: undefined;
+  RecentlyDeleted: undefined;
+  About: undefined;
+};
+
+export type RootRouteParams = CoreRouteParams;
+
+export type ScreenProps<Name extends keyof RootRouteParams> = NativeStackScreenProps<
+  RootRouteParams,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It merges with the library's.
+    interface RootParamList extends RootRouteParams {}
+  }
+}

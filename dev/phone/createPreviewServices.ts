@@ -1,3 +1,4 @@
+import { createDriveBackupStore } from '@/api/driveBackupStore';
 import type { Device } from '@/services/Device';
 import type { Services } from '@/services/Services';
 
@@ -40,7 +41,7 @@ export function createPreviewServices(
   network.setOnline(usePreviewSettings.getState().network === 'online');
   usePreviewSettings.subscribe((settings) => network.setOnline(settings.network === 'online'));
 
-  return {
+  const services: Omit<PreviewServices, 'backupStore'> = {
     serverUrl: usePreviewSettings.getState().serverUrl ?? DEFAULT_SERVER_URL,
     httpAdapter: sendPreviewRequest,
     getNow: () => new Date(Date.now() + usePreviewSettings.getState().clockOffsetMs),
@@ -64,4 +65,5 @@ export function createPreviewServices(
     shareSheet: createShareSheet(fileStore),
     billing: createFakeBilling(),
   };
+  return { ...services, backupStore: createDriveBackupStore(services) };
 }

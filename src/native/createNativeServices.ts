@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 
+import { createDriveBackupStore } from '@/api/driveBackupStore';
 import type { Services } from '@/services/Services';
 
 import { barcodeScanner } from './barcodeScanner';
@@ -19,7 +20,7 @@ import { shareSheet } from './shareSheet';
 import { createTokenStore } from './tokenStore';
 
 export function createNativeServices(appVersion: string): Services {
-  return {
+  const services = {
     serverUrl: getServerUrl(),
     httpAdapter: getAdapter('xhr'),
     getNow: () => new Date(),
@@ -38,4 +39,5 @@ export function createNativeServices(appVersion: string): Services {
     shareSheet,
     billing,
   };
+  return { ...services, backupStore: createDriveBackupStore(services) };
 }

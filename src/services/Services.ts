@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { BackupStore } from './BackupStore';
 import type { BarcodeScanner } from './BarcodeScanner';
 import type { Billing } from './Billing';
 import type { DatePicker } from './DatePicker';
@@ -35,4 +36,5 @@ export interface Services {
   pdfExporter: PdfExporter;
   shareSheet: ShareSheet;
   billing: Billing;
+  backupStore: BackupStore;
 }

@@ -7,6 +7,7 @@ import { createFakeNetwork, type FakeNetwork } from '../../dev/standIns/createFa
 import { createFileStore } from '../../dev/standIns/createFileStore';
 import { createPdfExporter } from '../../dev/standIns/createPdfExporter';
 import { createTokenStore } from '../../dev/standIns/createTokenStore';
+import { createFakeBackupStore, type FakeBackupStore } from './createFakeBackupStore';
 import { createFakeDatePicker, type FakeDatePicker } from './createFakeDatePicker';
 import { createFakeDevice, type FakeDevice } from './createFakeDevice';
 import { createFakeHttp, type FakeHttp } from './createFakeHttp';
@@ -38,6 +39,7 @@ export interface FakeServices extends Services {
   pdfExporter: jest.Mocked<PdfExporter>;
   shareSheet: FakeShareSheet;
   billing: FakeBilling;
+  backupStore: FakeBackupStore;
 }
 
 export interface FakeServicesOptions {
@@ -49,13 +51,14 @@ export interface FakeServicesOptions {
 /** The services of one phone. Render the app with the same object again to simulate a restart. */
 export function createFakeServices(options: FakeServicesOptions = {}): FakeServices {
   const clock = { now: options.now ?? new Date(2026, 5, 15, 19, 30) };
+  const getNow = () => new Date(clock.now);
   const network = createFakeNetwork();
   const http = createFakeHttp(network);
   const datePicker = createFakeDatePicker();
   const fileStore = createFileStore(createMemoryItemStore());
   return {
     clock,
-    getNow: () => new Date(clock.now),
+    getNow,
     network,
     http,
     httpAdapter: http.sendRequest,
@@ -74,5 +77,6 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
     pdfExporter: { exportPdf: jest.fn(createPdfExporter(fileStore).exportPdf) },
     shareSheet: createFakeShareSheet(fileStore),
     billing: createFakeBilling(),
+    backupStore: createFakeBackupStore({ network, getNow }),
   };
 }

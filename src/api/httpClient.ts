@@ -9,9 +9,13 @@ const REQUEST_TIMEOUT_MS = 10_000;
 
 const errorBodySchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
 
+/** `Retry-After` holds seconds or a date. A date is measured against the server's own clock. */
 function getRetryAfterMs(response: AxiosResponse | undefined): number | null {
-  const seconds = Number(response?.headers['retry-after']);
-  return Number.isFinite(seconds) ? seconds * 1000 : null;
+  const value = String(response?.headers['retry-after']);
+  const delayMs = /^\d+$/.test(value)
+    ? Number(value) * 1000
+    : Date.parse(value) - Date.parse(String(response?.headers.date));
+  return delayMs >= 0 ? delayMs : null;
 }
 
 function convertError(error: unknown): unknown {
@@ -55,5 +59,13 @@ export function parseResponse<Body>(response: AxiosResponse, schema: z.ZodType<B
   if (result.success) return result.data;
   throw new NetworkError(
     `Invalid response body from ${response.config.url}: ${z.prettifyError(result.error)}`,
+  );
+}
+
+/** A captive portal answers any request with 200, which must not pass for this API's 204. */
+export function assertNoContent(response: AxiosResponse): void {
+  if (response.status === 204) return;
+  throw new NetworkError(
+    `Expected status 204 from ${response.config.url}, got ${response.status}.`,
   );
 }

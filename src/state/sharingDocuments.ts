@@ -1,9 +1,11 @@
-import type { Role } from '@/domain/records';
+import type { Instant, Role } from '@/domain/records';
 import { readDocument, type Snapshot, type StoredDocument } from '@/storage/snapshot';
 
 export interface Account {
   userId: string;
   displayName: string;
+  /** Changes whenever the recovery code in the `TokenStore` does. */
+  recoveryCodeSavedAt?: Instant;
 }
 
 /** The signed-in account. Its token is in the `TokenStore`. */
@@ -17,12 +19,22 @@ export interface ShelfConnection {
   accountId: string;
   role: Role;
   cursor: string | null;
+  /** Set when the server answered `not_member`, until it lists the shelf again. */
+  isMembershipMissing?: boolean;
+  /** Set by a restore, until the shelf's next successful sync. */
+  isRestored?: boolean;
 }
 
 /** By shelf id. A shelf without an entry has never synced and belongs to this phone. */
 export const shelfConnectionsDocument: StoredDocument<Readonly<Record<string, ShelfConnection>>> = {
   name: 'shelfConnections',
   defaultValue: {},
+};
+
+/** The shelves that the user chose not to upload at sign-in. */
+export const excludedShelfIdsDocument: StoredDocument<readonly string[]> = {
+  name: 'excludedShelfIds',
+  defaultValue: [],
 };
 
 /** Display names by user id, for showing who logged a reading. */

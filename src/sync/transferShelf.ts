@@ -1,0 +1,175 @@
+import type { AxiosInstance } from 'axios';
+
+import { sendSyncRequest, type ShelfSummary } from '@/api/sync';
+import { type Library, updateLibrary } from '@/domain/library/library';
+import type { RecordChange } from '@/domain/recordChange';
+import { RECORD_TYPES } from '@/domain/records';
+import type { LibraryStore } from '@/state/libraryStore';
+import type { Snapshot } from '@/storage/snapshot';
+
+import { applyExchanges, type Exchange } from './applyExchanges';
+import {
+  findChild,
+  getChangeKey,
+  listPendingChanges,
+  type LocalChange,
+  removePendingFlag,
+  storeChanges,
+  takePage,
+} from './localChanges';
+import { addShelfNotice, listLiveReadings, type NoticeDependencies } from './notices';
+import { listUnsentChanges, updateRejections } from './rejections';
+import { findConnection, getConnection, removeShelf, updateConnection } from './shelfConnections';
+import type { SyncStatusStore } from './syncStatus';
+
+/**
+ * Storing a page of readings rewrites nearly all of them, since their ids are random. Storing one
+ * more page at a time for each 4,000 readings keeps a first sync linear in the size of the shelf.
+ */
+const READING_COUNT_PER_BATCHED_PAGE = 4_000;
+
+/** The sync of one shelf within a run. */
+export interface ShelfRun extends NoticeDependencies {
+  store: LibraryStore;
+  status: SyncStatusStore;
+  httpClient: AxiosInstance;
+  signal: AbortSignal;
+  shelfId: string;
+  /** Undefined if the server does not list the shelf for this account. */
+  summary: ShelfSummary | undefined;
+  onReceive: (changes: readonly RecordChange[]) => void;
+}
+
+async function sendPage(
+  run: ShelfRun,
+  cursor: string | null,
+  sentChanges: LocalChange[],
+): Promise<Exchange> {
+  const { httpClient, signal, shelfId, status, summary } = run;
+  const changes = sentChanges.map(removePendingFlag);
+  const response = await sendSyncRequest(httpClient, { shelfId, cursor, changes }, signal);
+  run.onReceive(response.changes);
+  if (summary && status.getState().download) {
+    const fraction = Math.min(1, response.revision / summary.revision);
+    status.setState({ download: { shelfId, fraction } });
+  }
+  return { sentChanges, response };
+}
+
+function listChangesToUpload({ store, status, shelfId, summary }: ShelfRun): LocalChange[] {
+  const { role } = getConnection(store.getState(), shelfId);
+  // An upload to an unlisted shelf creates it, which only its owner may do.
+  if (role === 'supporter' || (!summary && role !== 'owner')) return [];
+  return listUnsentChanges(store.getState().library, shelfId, status.getState().rejections);
+}
+
+function getMaxBatchPageCount(library: Library): number {
+  const buckets = [...library.tables.reading.values()];
+  const readingCount = buckets.reduce((sum, bucket) => sum + bucket.length, 0);
+  return 1 + Math.floor(readingCount / READING_COUNT_PER_BATCHED_PAGE);
+}
+
+/** Stores the responses and their cursor in one write. */
+async function storeExchanges(run: ShelfRun, exchanges: readonly Exchange[]): Promise<void> {
+  const { store, status, shelfId } = run;
+  const cursor = exchanges.at(-1)?.response.cursor;
+  if (cursor === undefined) return;
+  await store.write((snapshot) => {
+    const library = applyExchanges(snapshot.library, exchanges);
+    const next = { library, documents: snapshot.documents };
+    const child = findChild(library, shelfId);
+    if (child?.deleted && !child.pending) return removeShelf(next, shelfId);
+    return updateConnection(next, shelfId, { cursor, isRestored: undefined });
+  });
+  const { rejections } = status.getState();
+  const updated = updateRejections(rejections, store.getState().library, shelfId, exchanges);
+  if (rejections.length + updated.length > 0) status.setState({ rejections: updated });
+}
+
+/** Exchanges one or more pages, and returns the last response. */
+async function transferBatch(run: ShelfRun): Promise<Exchange['response']> {
+  const snapshot = run.store.getState();
+  const maxPageCount = getMaxBatchPageCount(snapshot.library);
+  let { cursor } = getConnection(snapshot, run.shelfId);
+  let unsentChanges = listChangesToUpload(run);
+  const exchanges: Exchange[] = [];
+  try {
+    for (;;) {
+      const exchange = await sendPage(run, cursor, takePage(unsentChanges));
+      exchanges.push(exchange);
+      unsentChanges = unsentChanges.slice(exchange.sentChanges.length);
+      cursor = exchange.response.cursor;
+
+      const [nextChange] = unsentChanges;
+      // The server judges a book's deletion by the cursor, so it must be the stored one.
+      const hasNextPage = nextChange ? nextChange.recordType !== 'book' : exchange.response.hasMore;
+      if (!hasNextPage || cursor === null || exchanges.length >= maxPageCount) {
+        return exchange.response;
+      }
+    }
+  } finally {
+    await storeExchanges(run, exchanges);
+  }
+}
+
+/** Uploads the shelf's pending changes and downloads the changes of others. */
+export async function transferShelf(run: ShelfRun): Promise<void> {
+  const { store, status, shelfId, summary } = run;
+  const { cursor } = getConnection(store.getState(), shelfId);
+  if (cursor === summary?.cursor && listChangesToUpload(run).length === 0) return;
+
+  const isFirstDownload = summary !== undefined && cursor === null;
+  status.setState({
+    phase: 'syncing',
+    download: isFirstDownload ? { shelfId, fraction: 0 } : null,
+  });
+  for (;;) {
+    const response = await transferBatch(run);
+    if (response.cursor === null || !findConnection(store.getState(), shelfId)) return;
+    if (!response.hasMore && listChangesToUpload(run).length === 0) return;
+  }
+}
+
+function dropPendingChanges(snapshot: Snapshot, run: ShelfRun, received: RecordChange[]): Snapshot {
+  const { shelfId } = run;
+  const pendingChanges = listPendingChanges(snapshot.library, shelfId);
+  const serverTimes = new Map(
+    received.map((change) => [getChangeKey(change), change.record.updatedAt]),
+  );
+  // A change is also pending when only the response to it was lost.
+  const droppedChanges = pendingChanges.filter(
+    (change) => change.record.updatedAt > (serverTimes.get(getChangeKey(change)) ?? ''),
+  );
+  const droppedReadings = listLiveReadings(droppedChanges);
+  const { documents } =
+    droppedChanges.length > 0
+      ? addShelfNotice(snapshot, run, { kind: 'readOnly', shelfId, droppedReadings })
+      : snapshot;
+
+  const erasedIds = Object.fromEntries(
+    RECORD_TYPES.map((type) => [
+      type,
+      pendingChanges.filter(({ recordType }) => recordType === type).map(({ record }) => record.id),
+    ]),
+  );
+  const library = storeChanges(updateLibrary(snapshot.library, {}, erasedIds), received, false);
+  return { library, documents };
+}
+
+/** Downloads the whole shelf, then replaces the pending changes with the server's copy at once. */
+export async function replaceWithServerCopy(run: ShelfRun): Promise<void> {
+  run.status.setState({ phase: 'syncing' });
+  const received: RecordChange[] = [];
+  let page: Pick<Exchange['response'], 'cursor' | 'hasMore'> = { cursor: null, hasMore: true };
+  while (page.hasMore) {
+    const { response } = await sendPage(run, page.cursor, []);
+    received.push(...response.changes);
+    page = response;
+  }
+  await run.store.write((snapshot) =>
+    updateConnection(dropPendingChanges(snapshot, run, received), run.shelfId, {
+      cursor: page.cursor,
+      isRestored: undefined,
+    }),
+  );
+}

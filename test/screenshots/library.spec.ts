@@ -1,19 +1,11 @@
 import { captureScreen } from '../playwright/captureScreen';
 import { test } from '../playwright/fixtures';
 import { launchApp, scanBarcode, updateSettings } from '../playwright/phoneActions';
+import { openTab, pressButton, startShelf } from '../playwright/userActions';
 
 const MOON = 'The Moon Forgot Her Slippers';
 const LONG_TITLE =
   'Alexander and the Extraordinarily, Unbelievably, Remarkably Long Afternoon at the Seaside';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
-}
-
-async function startShelf(page, name = 'Hana') {
-  await page.getByRole('textbox', { name: 'Child’s name' }).fill(name);
-  await pressButton(page, `Start ${name}’s shelf`);
-}
 
 test('first launch and empty screens', async ({ openPhone }) => {
   const page = await openPhone();
@@ -22,9 +14,9 @@ test('first launch and empty screens', async ({ openPhone }) => {
   await startShelf(page);
   await page.getByRole('heading', { name: 'Add your first book' }).waitFor();
   await captureScreen(page, 'library/shelf-empty');
-  await page.getByRole('tab', { name: 'Want to Read' }).click();
+  await openTab(page, 'Want to Read');
   await captureScreen(page, 'library/want-to-read-empty');
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await pressButton(page, 'Tags');
   await captureScreen(page, 'library/tags-empty');
   await pressButton(page, 'Back');
@@ -51,7 +43,7 @@ test('shelf', async ({ openPhone }) => {
   await pressButton(page, 'Arrange books by hand');
   await captureScreen(page, 'library/reorder');
   await pressButton(page, 'Done');
-  await page.getByRole('tab', { name: 'Want to Read' }).click();
+  await openTab(page, 'Want to Read');
   await captureScreen(page, 'library/want-to-read');
 });
 
@@ -89,7 +81,7 @@ test('book detail', async ({ openPhone }) => {
   await pressButton(page, 'Delete book');
   await captureScreen(page, 'library/delete-book');
   await pressButton(page, 'Delete');
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await pressButton(page, 'Recently Deleted');
   await captureScreen(page, 'library/recently-deleted');
 });
@@ -160,7 +152,7 @@ test('very long text', async ({ openPhone }) => {
 
 test('settings', async ({ openPhone }) => {
   const page = await openPhone({ data: 'sample' });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await captureScreen(page, 'library/settings');
   await pressButton(page, 'About');
   await captureScreen(page, 'library/about');

@@ -11,7 +11,7 @@ import { isSameTag, normalizeTags } from '@/domain/tags';
 import { AddTagSheet } from './AddTagSheet';
 import { useAllTags } from './useAllTags';
 
-const POPULAR_TAG_COUNT = 5;
+const POPULAR_TAG_COUNT = 3;
 
 /** Edits the `tags` field of the enclosing `FormProvider`. */
 export function TagsField(): ReactElement {

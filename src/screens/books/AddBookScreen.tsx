@@ -2,12 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
+import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { StackScreen } from '@/components/StackScreen';
 import { bookOptionsFormSchema } from '@/domain/fieldSchemas';
 import { BarcodePanel } from '@/features/addBook/BarcodePanel';
 import { FoundBookCard } from '@/features/addBook/FoundBookCard';
-import { KeywordPanel } from '@/features/addBook/KeywordPanel';
+import { KeywordResults } from '@/features/addBook/KeywordResults';
 import { LookupStatus } from '@/features/addBook/LookupStatus';
 import { ManualEntryButtons } from '@/features/addBook/ManualEntryButtons';
 import { SaveBookButtons } from '@/features/addBook/SaveBookButtons';
@@ -96,14 +97,22 @@ export function AddBookScreen({ route, navigation }: ScreenProps<'AddBook'>): Re
             onSearchByKeyword={() => changeMethod('keyword')}
           />
         )}
+        {isSearching && (
+          <SearchField
+            label="Search for a book"
+            placeholder="Title, author or ISBN"
+            value={keywords}
+            onChangeText={setKeywords}
+            autoFocus={keywords === ''}
+          />
+        )}
         <ManualEntryButtons
           onIsbn={selectIsbn}
           onEnterManually={() => enterManually(foundBook ?? typedDetails)}
         />
         {isSearching && (
-          <KeywordPanel
+          <KeywordResults
             keywords={keywords}
-            onChangeKeywords={setKeywords}
             onSelect={selectResult}
             onEnterManually={() => enterManually(typedDetails)}
           />

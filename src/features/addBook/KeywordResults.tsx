@@ -6,7 +6,6 @@ import { type BookLookupResult, searchCatalog } from '@/api/books';
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { findBookByIsbn } from '@/domain/bookMatching';
 import { cleanText, countCodePoints } from '@/domain/fieldSchemas';
@@ -29,19 +28,17 @@ function useDebouncedText(text: string): string {
   return debouncedText;
 }
 
-interface KeywordPanelProps {
+interface KeywordResultsProps {
   keywords: string;
-  onChangeKeywords: (keywords: string) => void;
   onSelect: (result: BookLookupResult) => void;
   onEnterManually: () => void;
 }
 
-export function KeywordPanel({
+export function KeywordResults({
   keywords,
-  onChangeKeywords,
   onSelect,
   onEnterManually,
-}: KeywordPanelProps): ReactElement {
+}: KeywordResultsProps): ReactElement {
   const { httpClient } = useApp();
   const { shelf } = useSelectedChildShelf();
   const library = useLibrary((currentLibrary) => currentLibrary);
@@ -54,62 +51,47 @@ export function KeywordPanel({
     staleTime: Infinity,
   });
 
-  function renderResults(): ReactElement {
-    if (!isLongEnough) {
-      return (
-        <EmptyState
-          illustration="noMatches"
-          title="Which book is it?"
-          message="Type at least two letters of its title or author."
-        />
-      );
-    }
-    if (!search.data?.length) {
-      const problem = search.isError ? 'failed' : 'notFound';
-      return (
-        <LookupStatus
-          status={search.isPending || search.isFetching ? 'loading' : problem}
-          subject={`“${query}”`}
-          onRetry={() => void search.refetch()}
-          onEnterManually={onEnterManually}
-        />
-      );
-    }
+  if (!isLongEnough) {
     return (
-      <ListGroup>
-        {search.data.map((result) => (
-          <ListRow
-            key={result.isbn}
-            title={result.title}
-            subtitle={formatCredits(result)}
-            leading={<BookCover book={result} size={52} />}
-            hasChevron
-            onPress={() => {
-              Keyboard.dismiss();
-              onSelect(result);
-            }}
-          >
-            {findBookByIsbn(library, shelf.id, result.isbn) && (
-              <Text variant="metadata" tone="accent">
-                Already added
-              </Text>
-            )}
-          </ListRow>
-        ))}
-      </ListGroup>
+      <EmptyState
+        illustration="noMatches"
+        title="Which book is it?"
+        message="Type at least two letters of its title or author."
+      />
     );
   }
-
-  return (
-    <>
-      <SearchField
-        label="Search for a book"
-        placeholder="Title, author or ISBN"
-        value={keywords}
-        onChangeText={onChangeKeywords}
-        autoFocus={keywords === ''}
+  if (!search.data?.length) {
+    const problem = search.isError ? 'failed' : 'notFound';
+    return (
+      <LookupStatus
+        status={search.isPending || search.isFetching ? 'loading' : problem}
+        subject={`“${query}”`}
+        onRetry={() => void search.refetch()}
+        onEnterManually={onEnterManually}
       />
-      {renderResults()}
-    </>
+    );
+  }
+  return (
+    <ListGroup>
+      {search.data.map((result) => (
+        <ListRow
+          key={result.isbn}
+          title={result.title}
+          subtitle={formatCredits(result)}
+          leading={<BookCover book={result} size={52} />}
+          hasChevron
+          onPress={() => {
+            Keyboard.dismiss();
+            onSelect(result);
+          }}
+        >
+          {findBookByIsbn(library, shelf.id, result.isbn) && (
+            <Text variant="metadata" tone="accent">
+              Already added
+            </Text>
+          )}
+        </ListRow>
+      ))}
+    </ListGroup>
   );
 }

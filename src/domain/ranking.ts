@@ -4,9 +4,8 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import { subHours } from 'date-fns/subHours';
 
-import { getTitleSortKey } from './bookSort';
+import { sortBooks } from './bookSort';
 import { toCalendarDate } from './calendarDate';
-import { compareText } from './compareText';
 import { ALL_TIME, type InstantRange, isInRange, toInstantRange } from './dateRange';
 import type { Library } from './library/library';
 import { listBooks, listReadings } from './library/queries';
@@ -60,15 +59,15 @@ export function rankBooks(
     return listReadings(library, book.id).filter(({ readAt }) => isInRange(readAt, range)).length;
   }
 
-  const countedBooks = listBooks(library, shelfId, 'read')
-    .map((book) => ({ book, readingCount: countReadings(book) }))
-    .filter(({ readingCount }) => readingCount > 0)
-    .sort(
-      (first, second) =>
-        second.readingCount - first.readingCount ||
-        compareText(getTitleSortKey(first.book), getTitleSortKey(second.book)) ||
-        compareText(first.book.id, second.book.id),
-    );
+  const readingCounts = new Map<Book, number>();
+  listBooks(library, shelfId, 'read').forEach((book) => {
+    const readingCount = countReadings(book);
+    if (readingCount > 0) readingCounts.set(book, readingCount);
+  });
+  // The second sort is stable, so it keeps the title order within a tie.
+  const countedBooks = sortBooks([...readingCounts.keys()], 'title', library)
+    .map((book) => ({ book, readingCount: readingCounts.get(book) ?? 0 }))
+    .sort((first, second) => second.readingCount - first.readingCount);
 
   let rank = 0;
   return countedBooks.map(({ book, readingCount }, index) => {

@@ -6,7 +6,6 @@ import { subMonths } from 'date-fns/subMonths';
 import { subYears } from 'date-fns/subYears';
 
 import { toCalendarDate } from './calendarDate';
-import { compareText } from './compareText';
 import { ALL_DATES, type DateRange, isInRange, toInstantRange } from './dateRange';
 import type { Library } from './library/library';
 import { listBooks, listReadings } from './library/queries';
@@ -57,16 +56,23 @@ export function listReadingRows(
   dateRange: DateRange,
 ): ReadingRow[] {
   const range = toInstantRange(dateRange);
-  const rows: ReadingRow[] = [];
-  for (const book of listBooks(library, shelfId)) {
-    for (const reading of listReadings(library, book.id)) {
-      if (isInRange(reading.readAt, range)) rows.push({ reading, book });
-    }
-  }
-  return rows.sort(({ reading: first }, { reading: second }) => {
-    if (first.readAt === second.readAt) return compareText(first.id, second.id);
-    return first.readAt < second.readAt ? 1 : -1;
+  const rowsByTime = new Map<number, ReadingRow[]>();
+  listBooks(library, shelfId).forEach((book) => {
+    listReadings(library, book.id).forEach((reading) => {
+      if (!isInRange(reading.readAt, range)) return;
+      const time = Date.parse(reading.readAt);
+      const simultaneousRows = rowsByTime.get(time);
+      if (simultaneousRows) simultaneousRows.push({ reading, book });
+      else rowsByTime.set(time, [{ reading, book }]);
+    });
   });
+
+  // A typed array sorts in the engine, without a JavaScript call per comparison.
+  const times = new Float64Array([...rowsByTime.keys()]).sort().reverse();
+  const rows: ReadingRow[] = [];
+  const appendRow = (row: ReadingRow): number => rows.push(row);
+  times.forEach((time) => rowsByTime.get(time)?.forEach(appendRow));
+  return rows;
 }
 
 /** Lists each book of `rows` once, most read first. Ties keep the order of `rows`. */

@@ -2,7 +2,7 @@ import { compareText } from '../compareText';
 import { type InstantRange, isInRange } from '../dateRange';
 import type { Library } from '../library/library';
 import { listBooks, listExternalCounts, listReadings } from '../library/queries';
-import type { ExternalCount, Instant } from '../records';
+import type { ExternalCount, Instant, Reading } from '../records';
 
 /** What a shelf counts in a range, over the books of both lists. Neither array is ordered. */
 export interface ShelfActivity {
@@ -18,14 +18,21 @@ export function getShelfActivity(
   range: InstantRange,
 ): ShelfActivity {
   const readingTimes: Instant[] = [];
-  const allExternalCounts = [...listExternalCounts(library, shelfId)];
-  for (const book of listBooks(library, shelfId)) {
-    allExternalCounts.push(...listExternalCounts(library, book.id));
-    for (const { readAt } of listReadings(library, book.id)) {
-      if (isInRange(readAt, range)) readingTimes.push(readAt);
-    }
+  const externalCounts: ExternalCount[] = [];
+
+  function collectReading(reading: Reading): void {
+    if (isInRange(reading.readAt, range)) readingTimes.push(reading.readAt);
   }
-  const externalCounts = allExternalCounts.filter(({ enteredAt }) => isInRange(enteredAt, range));
+
+  function collectExternalCount(entry: ExternalCount): void {
+    if (isInRange(entry.enteredAt, range)) externalCounts.push(entry);
+  }
+
+  listExternalCounts(library, shelfId).forEach(collectExternalCount);
+  listBooks(library, shelfId).forEach((book) => {
+    listReadings(library, book.id).forEach(collectReading);
+    listExternalCounts(library, book.id).forEach(collectExternalCount);
+  });
   const total = externalCounts.reduce(
     (sum, entry) => sum + entry.readingCount,
     readingTimes.length,
@@ -36,24 +43,20 @@ export function getShelfActivity(
 /** The time at which the running total reached `target`, or null if it did not. */
 export function findTimeOfTotal(activity: ShelfActivity, target: number): Instant | null {
   if (activity.total < target) return null;
-  // The readings are sorted as strings, without a comparator, which is several times faster.
-  const entries = [...activity.readingTimes]
-    .sort()
-    .slice(0, target)
-    .map((time) => ({ time, count: 1 }))
-    .concat(
-      activity.externalCounts.map((entry) => ({
-        time: entry.enteredAt,
-        count: entry.readingCount,
-      })),
-    )
-    .sort((first, second) => compareText(first.time, second.time));
-  let runningTotal = 0;
-  for (const { time, count } of entries) {
-    runningTotal += count;
-    if (runningTotal >= target) return time;
+  const readingTimes = new Float64Array(activity.readingTimes.map(Date.parse)).sort();
+  const entries = [...activity.externalCounts].sort((first, second) =>
+    compareText(first.enteredAt, second.enteredAt),
+  );
+  // Each external count lowers the number of readings that the target needs from then on.
+  let neededCount = target;
+  let time = readingTimes[neededCount - 1] ?? Infinity;
+  for (const { enteredAt, readingCount } of entries) {
+    neededCount -= readingCount;
+    const lastReadingTime =
+      neededCount > 0 ? (readingTimes[neededCount - 1] ?? Infinity) : -Infinity;
+    time = Math.min(time, Math.max(Date.parse(enteredAt), lastReadingTime));
   }
-  return null;
+  return new Date(time).toISOString();
 }
 
 /** The time of the first reading or external count, or null if there is none. */

@@ -1,0 +1,83 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Target from 'lucide-react-native/icons/target';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import type { GoalWithProgress } from '@/domain/goals/goalProgress';
+import type { ChildShelf } from '@/domain/library/queries';
+import { getShelfTotal } from '@/domain/totals';
+import { useCanEditShelf, useLibrary } from '@/state/hooks';
+import { AccentScope } from '@/theme/AccentScope';
+import { spacing } from '@/theme/tokens';
+
+import { GoalSummary } from './GoalSummary';
+import { ReadingCalendarButton } from './ReadingCalendarButton';
+import type { GoalSheets } from './useGoalSheets';
+
+interface GoalCardProps {
+  childShelf: ChildShelf;
+  /** The current goal. */
+  progress: GoalWithProgress | undefined;
+  hasCalendar: boolean;
+  sheets: GoalSheets;
+}
+
+export function GoalCard({
+  childShelf,
+  progress,
+  hasCalendar,
+  sheets,
+}: GoalCardProps): ReactElement {
+  const { child, shelf } = childShelf;
+  const canEdit = useCanEditShelf(shelf.id);
+  const shelfTotal = useLibrary((library) => getShelfTotal(library, shelf.id));
+  const newGoalLabel = progress ? 'Set a new goal' : 'Set a goal';
+
+  return (
+    <AccentScope accentColor={child.accentColor}>
+      <Card padding="none" style={styles.card}>
+        <GoalSummary
+          childName={child.name}
+          progress={progress}
+          shelfTotal={shelfTotal}
+          onPress={canEdit ? () => sheets.openGoalSheet(shelf.id, progress?.goal) : undefined}
+        />
+        {canEdit && progress?.status !== 'active' && (
+          <Button
+            label={newGoalLabel}
+            accessibilityLabel={`${newGoalLabel} for ${child.name}`}
+            icon={Target}
+            variant={progress ? 'tinted' : 'primary'}
+            size="small"
+            onPress={() => sheets.openGoalSheet(shelf.id)}
+            style={[styles.newGoal, hasCalendar && styles.aboveCalendar]}
+          />
+        )}
+        {hasCalendar && <ReadingCalendarButton shelfId={shelf.id} childName={child.name} />}
+        {canEdit ? (
+          <Button
+            label="Add readings counted elsewhere"
+            accessibilityLabel={`Add readings counted elsewhere for ${child.name}`}
+            icon={Plus}
+            variant="plain"
+            size="small"
+            onPress={() => sheets.openCountSheet(shelf.id)}
+            style={styles.addCount}
+          />
+        ) : (
+          <View style={styles.spacer} />
+        )}
+      </Card>
+    </AccentScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+  newGoal: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
+  aboveCalendar: { marginBottom: spacing.md },
+  addCount: { justifyContent: 'flex-start', paddingHorizontal: 14, borderRadius: 0 },
+  spacer: { height: spacing.sm },
+});

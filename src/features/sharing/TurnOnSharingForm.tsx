@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { useRootNavigation } from '@/features/shell/useRootNavigation';
+
+import { DisplayNameField, StorageConsent, UploadedChildrenField } from './accountFields';
+import { newAccountFormSchema } from './formSchemas';
+import { RequestFormScreen } from './RequestFormScreen';
+import { useUnsharedChildShelves } from './shelfHooks';
+import { useSync } from './syncHooks';
+import { useRequestSubmission } from './useRequestSubmission';
+
+interface TurnOnSharingFormProps {
+  onAccountCreated: (recoveryCode: string) => void;
+}
+
+export function TurnOnSharingForm({ onAccountCreated }: TurnOnSharingFormProps): ReactElement {
+  const sync = useSync();
+  const navigation = useRootNavigation();
+  const uploadedShelfIds = useUnsharedChildShelves().map(({ shelf }) => shelf.id);
+  const form = useForm({
+    resolver: zodResolver(newAccountFormSchema),
+    defaultValues: { displayName: '', uploadedShelfIds },
+  });
+  const submission = useRequestSubmission(form, async (values) => {
+    onAccountCreated((await sync.turnOnSharing(values)).recoveryCode);
+  });
+
+  return (
+    <RequestFormScreen
+      title="Turn on sharing"
+      message="All it takes is a name. No email, no password."
+      submitLabel="Agree and turn on"
+      submission={submission}
+    >
+      <DisplayNameField control={form.control} name="displayName" />
+      <UploadedChildrenField control={form.control} name="uploadedShelfIds" />
+      <StorageConsent />
+      <Button
+        label="I already have a recovery code"
+        variant="plain"
+        size="small"
+        onPress={() => navigation.replace('SignIn')}
+      />
+    </RequestFormScreen>
+  );
+}

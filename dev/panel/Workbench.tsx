@@ -8,6 +8,7 @@ import { DataSection } from './DataSection';
 import { FailuresSection } from './FailuresSection';
 import { LinksSection } from './LinksSection';
 import type { PhoneHandle } from './PhoneHandle';
+import { StoreSection } from './StoreSection';
 
 export function renderWorkbench(root: Root): void {
   const phoneUrl = `/${location.search}`;
@@ -35,6 +36,7 @@ function Workbench({ phoneUrl }: { phoneUrl: string }): ReactNode {
         <DataSection phone={phone} />
         <AppearanceSection phone={phone} />
         <FailuresSection />
+        <StoreSection phone={phone} />
         <LinksSection phone={phone} />
       </aside>
     </main>

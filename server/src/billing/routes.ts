@@ -88,7 +88,7 @@ export const submitPurchaseRoute = defineRoute({
   operationId: 'submitPurchase',
   summary: 'Verify a purchase with its store and grant its tier',
   authentication: 'required',
-  rateLimit: { name: 'purchases', maxRequestCount: 60, windowSeconds: 3600 },
+  rateLimit: { name: 'purchases', maxRequestCount: 120, windowSeconds: 600 },
   body: z
     .object({
       store: storeSchema,

@@ -2,9 +2,13 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Library from 'lucide-react-native/icons/library';
 import Settings from 'lucide-react-native/icons/settings';
+import Target from 'lucide-react-native/icons/target';
+import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 
 import { TabBar } from '@/components/TabBar';
+import { GoalsScreen } from '@/screens/goals/GoalsScreen';
+import { RankingScreen } from '@/screens/ranking/RankingScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { ShelfScreen } from '@/screens/shelf/ShelfScreen';
 import { WantToReadScreen } from '@/screens/shelf/WantToReadScreen';
@@ -16,6 +20,8 @@ const Tabs = createBottomTabNavigator<TabRouteParams>();
 const TABS = [
   { key: 'Shelf', label: 'Shelf', icon: Library, screen: ShelfScreen },
   { key: 'WantToRead', label: 'Want to Read', icon: Bookmark, screen: WantToReadScreen },
+  { key: 'Ranking', label: 'Ranking', icon: Trophy, screen: RankingScreen },
+  { key: 'Goals', label: 'Goals', icon: Target, screen: GoalsScreen },
   { key: 'Settings', label: 'Settings', icon: Settings, screen: SettingsScreen },
 ] as const;
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { SheetProvider } from '@/components/sheet/SheetProvider';
 import { ToastProvider } from '@/components/toast/ToastProvider';
+import { Celebrations } from '@/features/goals/Celebrations';
 import { ReadingSheetProvider } from '@/features/readings/ReadingSheetProvider';
 import { SaveFailureNotice } from '@/features/shell/SaveFailureNotice';
 import { useClockRefresh } from '@/features/shell/useClockRefresh';
@@ -12,6 +13,7 @@ import { useNavigationTheme } from '@/theme/useNavigationTheme';
 
 import { renderLibraryScreens } from './libraryScreens';
 import { MainTabs } from './MainTabs';
+import { renderProgressScreens } from './progressScreens';
 import { Stack } from './Stack';
 
 const RESTORE_STATE = { routes: [{ name: 'Home' }, { name: 'Restore' }] };
@@ -37,10 +39,12 @@ export function RootNavigator({ opensRestore }: { opensRestore: boolean }): Reac
               <Stack.Navigator screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="Home" component={HomeScreen} />
                 {hasChild && renderLibraryScreens()}
+                {hasChild && renderProgressScreens()}
               </Stack.Navigator>
             </SaveFailureNotice>
           </ReadingSheetProvider>
         </SheetProvider>
+        <Celebrations />
       </ToastProvider>
     </NavigationContainer>
   );

@@ -4,6 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Book, BookList } from '@/domain/records';
 import type { AddBookMethod } from '@/state/preferences';
 
+import type { ProgressRouteParams } from './progressScreens';
+
 export type TabRouteParams = {
   Shelf: undefined;
   WantToRead: undefined;
@@ -31,7 +33,7 @@ type CoreRouteParams = {
   About: undefined;
 };
 
-export type RootRouteParams = CoreRouteParams;
+export type RootRouteParams = CoreRouteParams & ProgressRouteParams;
 
 export type ScreenProps<Name extends keyof RootRouteParams> = NativeStackScreenProps<
   RootRouteParams,

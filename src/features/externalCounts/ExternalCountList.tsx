@@ -14,6 +14,7 @@ import { useLibrary } from '@/state/hooks';
 import { useExternalCountDeletion } from './useExternalCountDeletion';
 
 interface ExternalCountListProps {
+  title?: string;
   /** A book's id, or a shelf's id for the entries that belong to no book. */
   parentId: string;
   /** Omitted for a read-only shelf. */
@@ -22,6 +23,7 @@ interface ExternalCountListProps {
 
 /** Renders nothing if there is no entry. */
 export function ExternalCountList({
+  title = 'Counted elsewhere',
   parentId,
   onEdit,
 }: ExternalCountListProps): ReactElement | null {
@@ -31,7 +33,7 @@ export function ExternalCountList({
   if (entries.length === 0) return null;
 
   return (
-    <ListGroup title="Counted elsewhere">
+    <ListGroup title={title}>
       {[...entries]
         .sort((first, second) => compareText(second.enteredAt, first.enteredAt))
         .map((entry) => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Baby from 'lucide-react-native/icons/baby';
+import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -33,6 +34,11 @@ export function SettingsScreen(): ReactElement {
           />
         </ListGroup>
         <ListGroup title="Books">
+          <SettingsRow
+            icon={FileText}
+            label="Reading list and PDF"
+            onPress={() => navigation.navigate('ReadingList')}
+          />
           {canEditAnyShelf && (
             <SettingsRow icon={Tag} label="Tags" onPress={() => navigation.navigate('Tags')} />
           )}

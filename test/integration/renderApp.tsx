@@ -22,8 +22,8 @@ export function renderApp(records: LocalRecordLists = {}, documents = {}) {
   return launchApp(createPhone(records, documents));
 }
 
-export function restartApp(services: ReturnType<typeof createFakeServices>) {
-  screen.unmount();
+export async function restartApp(services: ReturnType<typeof createFakeServices>) {
+  await screen.unmountAsync();
   return launchApp(services);
 }
 

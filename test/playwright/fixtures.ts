@@ -73,6 +73,8 @@ function collectProblems(page: Page, serverUrl: string, problems: string[]): voi
     if (message.type() !== 'error' && message.type() !== 'warning') return;
     // Chromium logs every error status, including those that the app handles, such as a 404 lookup.
     if (message.location().url.startsWith(serverUrl)) return;
+    // The browser build of @gorhom/bottom-sheet logs this for each text field in a sheet.
+    if (message.text() === 'could not find scrollable ref!') return;
     problems.push(`console.${message.type()}: ${message.text()}`);
   });
 }

@@ -24,6 +24,10 @@ jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
+// The tests run the whole app on real timers, so storage, lists and toasts update between a test's
+// steps, as on a phone. Testing Library still turns this on inside its own act() calls.
+Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
 // The automatic cleanup yields to the event loop first, where a timer can update state outside act().
 afterEach(cleanup);
 

@@ -23,10 +23,10 @@ const sampleBook = {
 };
 const secondBook = { ...sampleBook, isbn: '9798888904503', title: 'Second Book' };
 
-function replyFromCatalog({ query }) {
+function replyFromCatalog({ params }) {
   const books = [sampleBook, secondBook];
-  if (query.q) return { status: 200, data: books.filter(({ title }) => title.includes(query.q)) };
-  const book = books.find(({ isbn }) => isbn === query.isbn);
+  if (params.q) return { status: 200, data: books.filter(({ title }) => title.includes(params.q)) };
+  const book = books.find(({ isbn }) => isbn === params.isbn);
   const error = { code: 'book_not_found', message: 'Not found.' };
   return book ? { status: 200, data: book } : { status: 404, data: { error } };
 }
@@ -239,7 +239,7 @@ describe('keyword search', () => {
     const phone = await openAddBook();
     let sendSlowReply;
     phone.http.setHandler((request) =>
-      request.query.q === 'Sample'
+      request.params.q === 'Sample'
         ? new Promise((resolve) => (sendSlowReply = () => resolve(replyFromCatalog(request))))
         : replyFromCatalog(request),
     );

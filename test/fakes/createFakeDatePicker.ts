@@ -1,6 +1,8 @@
-import { act, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import type { DatePicker, DatePickerProps } from '@/services/DatePicker';
+
+import { runInAct } from './runInAct';
 
 export interface FakeDatePicker {
   Dialog: DatePicker;
@@ -31,10 +33,10 @@ export function createFakeDatePicker(): FakeDatePicker {
     Dialog,
     dialogProps: null,
     async confirmDate(value) {
-      await act(async () => getOpenDialog().onConfirm(value));
+      await runInAct(() => getOpenDialog().onConfirm(value));
     },
     async cancelDialog() {
-      await act(async () => getOpenDialog().onCancel());
+      await runInAct(() => getOpenDialog().onCancel());
     },
   };
   return picker;

@@ -1,6 +1,8 @@
-import { act, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import type { BarcodeScanner, CameraPermission, ScannerViewProps } from '@/services/BarcodeScanner';
+
+import { runInAct } from './runInAct';
 
 export interface FakeScanner extends BarcodeScanner {
   permission: CameraPermission;
@@ -40,10 +42,10 @@ export function createFakeScanner(): FakeScanner {
       return scanner.permission;
     },
     async scanCode(code) {
-      await act(async () => getActiveView().onScan(code));
+      await runInAct(() => getActiveView().onScan(code));
     },
     async failCamera() {
-      await act(async () => getActiveView().onError(new Error('Simulated camera failure.')));
+      await runInAct(() => getActiveView().onError(new Error('Simulated camera failure.')));
     },
   };
   return scanner;

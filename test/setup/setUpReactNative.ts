@@ -1,6 +1,7 @@
+// The automatic set-up would turn on the act() environment for each whole test.
 import '@testing-library/react-native/dont-cleanup-after-each';
 
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { AppState, Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -28,8 +29,7 @@ configure({ asyncUtilTimeout: 10_000 });
 // steps, as on a phone. Testing Library still turns this on inside its own act() calls.
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
-// The automatic cleanup yields to the event loop first, where a timer can update state outside act().
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 beforeEach(() => {
   // React Native's mock describes a 750-point window with 200% text.

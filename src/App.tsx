@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { SyncProvider } from '@/features/sharing/SyncProvider';
 import { AppThemeProvider } from '@/features/shell/AppThemeProvider';
 import { ErrorBoundary } from '@/features/shell/ErrorBoundary';
 import { useAppQueryClient } from '@/features/shell/useAppQueryClient';
@@ -40,9 +41,11 @@ export function App({ services, platform }: AppProps): ReactElement {
             <AppContext value={startup.dependencies}>
               <QueryClientProvider client={queryClient}>
                 <AppThemeProvider systemScheme={systemScheme} platform={platform}>
-                  <ErrorBoundary>
-                    <RootNavigator opensRestore={startup.opensRestore} />
-                  </ErrorBoundary>
+                  <SyncProvider>
+                    <ErrorBoundary>
+                      <RootNavigator opensRestore={startup.opensRestore} />
+                    </ErrorBoundary>
+                  </SyncProvider>
                 </AppThemeProvider>
               </QueryClientProvider>
             </AppContext>

@@ -14,6 +14,7 @@ import { useNavigationTheme } from '@/theme/useNavigationTheme';
 import { renderLibraryScreens } from './libraryScreens';
 import { MainTabs } from './MainTabs';
 import { renderProgressScreens } from './progressScreens';
+import { renderSharingScreens } from './sharingScreens';
 import { Stack } from './Stack';
 
 const RESTORE_STATE = { routes: [{ name: 'Home' }, { name: 'Restore' }] };
@@ -40,6 +41,7 @@ export function RootNavigator({ opensRestore }: { opensRestore: boolean }): Reac
                 <Stack.Screen name="Home" component={HomeScreen} />
                 {hasChild && renderLibraryScreens()}
                 {hasChild && renderProgressScreens()}
+                {renderSharingScreens()}
               </Stack.Navigator>
             </SaveFailureNotice>
           </ReadingSheetProvider>

@@ -5,6 +5,7 @@ import type { Book, BookList } from '@/domain/records';
 import type { AddBookMethod } from '@/state/preferences';
 
 import type { ProgressRouteParams } from './progressScreens';
+import type { SharingRouteParams } from './sharingScreens';
 
 export type TabRouteParams = {
   Shelf: undefined;
@@ -33,7 +34,7 @@ type CoreRouteParams = {
   About: undefined;
 };
 
-export type RootRouteParams = CoreRouteParams & ProgressRouteParams;
+export type RootRouteParams = CoreRouteParams & ProgressRouteParams & SharingRouteParams;
 
 export type ScreenProps<Name extends keyof RootRouteParams> = NativeStackScreenProps<
   RootRouteParams,

@@ -29,6 +29,7 @@ const previewDevice: Device = {
   getRegionCode: () => new Intl.Locale(navigator.language).maximize().region ?? 'US',
   uses24HourClock: () => !Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12,
   copyText: (text) => void navigator.clipboard.writeText(text),
+  overrideColorScheme: () => undefined,
   hideSplashScreen: () => undefined,
 };
 

@@ -1,4 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getCountry, uses24HourClock } from 'react-native-localize';
 
@@ -11,6 +12,9 @@ export function createDevice(appVersion: string): Device {
     uses24HourClock,
     copyText(text) {
       Clipboard.setString(text);
+    },
+    overrideColorScheme(scheme) {
+      Appearance.setColorScheme(scheme ?? 'unspecified');
     },
     hideSplashScreen() {
       void BootSplash.hide({ fade: true });

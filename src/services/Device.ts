@@ -4,5 +4,7 @@ export interface Device {
   getRegionCode(): string;
   uses24HourClock(): boolean;
   copyText(text: string): void;
+  /** Makes the system's dialogs and keyboard use `scheme`, or the phone's setting if it is null. */
+  overrideColorScheme(scheme: 'light' | 'dark' | null): void;
   hideSplashScreen(): void;
 }

@@ -4,6 +4,7 @@ export interface FakeDevice extends Device {
   regionCode: string;
   is24HourClock: boolean;
   clipboardText: string | null;
+  colorSchemeOverride: 'light' | 'dark' | null;
   isSplashScreenVisible: boolean;
 }
 
@@ -13,11 +14,15 @@ export function createFakeDevice(): FakeDevice {
     regionCode: 'US',
     is24HourClock: false,
     clipboardText: null,
+    colorSchemeOverride: null,
     isSplashScreenVisible: true,
     getRegionCode: () => device.regionCode,
     uses24HourClock: () => device.is24HourClock,
     copyText(text) {
       device.clipboardText = text;
+    },
+    overrideColorScheme(scheme) {
+      device.colorSchemeOverride = scheme;
     },
     hideSplashScreen() {
       device.isSplashScreenVisible = false;

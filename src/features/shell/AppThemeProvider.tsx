@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 
+import { useApp } from '@/state/AppContext';
 import { useDocument, useLibraryState } from '@/state/hooks';
 import { appearanceDocument, findSelectedChildShelf } from '@/state/preferences';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -17,11 +18,15 @@ export function AppThemeProvider({
   platform,
   children,
 }: AppThemeProviderProps): ReactElement {
+  const { device } = useApp().services;
   const appearance = useDocument(appearanceDocument);
   const accentColor = useLibraryState(
     (state) => findSelectedChildShelf(state)?.child.accentColor ?? 'violet',
   );
-  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const schemeOverride = appearance === 'system' ? null : appearance;
+  useEffect(() => device.overrideColorScheme(schemeOverride), [device, schemeOverride]);
+
+  const scheme = schemeOverride ?? systemScheme;
   return (
     <ThemeProvider scheme={scheme} accentColor={accentColor} platform={platform}>
       {children}

@@ -113,6 +113,12 @@ test('a book is restored from Recently Deleted', async () => {
   expect(await screen.findByRole('button', { name: /^Moon Slippers/ })).toBeOnTheScreen();
 });
 
+test('the appearance also applies to the system’s dialogs', async () => {
+  const phone = await openSetting(/^Appearance/);
+  await pressControl('radio', 'Dark');
+  expect(phone.device.colorSchemeOverride).toBe('dark');
+});
+
 test('the appearance is there after a restart', async () => {
   const phone = await openSetting(/^Appearance/);
   await pressControl('radio', 'Dark');

@@ -1,7 +1,11 @@
 import { format } from 'node:util';
 
-// react-native-sortables passes dependency arrays to Reanimated hooks, for its web support.
-const IGNORED_MESSAGE = '[Reanimated] Dependencies should only be used on the web';
+const IGNORED_MESSAGES = [
+  // react-native-sortables passes dependency arrays to Reanimated hooks, for its web support.
+  '[Reanimated] Dependencies should only be used on the web',
+  // The test renderer has no native views, so the reorder grid's scroll view gets no ref.
+  '[Reanimated] animatedRef is not initialized in useScrollOffset',
+];
 
 const messages: string[] = [];
 
@@ -9,7 +13,7 @@ const messages: string[] = [];
 for (const level of ['error', 'warn'] as const) {
   console[level] = (...values: unknown[]) => {
     const message = format(...values);
-    if (message.startsWith(IGNORED_MESSAGE)) return;
+    if (IGNORED_MESSAGES.some((prefix) => message.startsWith(prefix))) return;
     messages.push(String(new Error(`console.${level}: ${message}`).stack));
   };
 }

@@ -26,9 +26,16 @@ function findCard(name) {
   return screen.findByRole('button', { name });
 }
 
+/** The list recycles its cells, so their order in the tree is not their order on the screen. */
+function getCellIndex(element) {
+  return element.props.index ?? getCellIndex(element.parent);
+}
+
 function listCardTitles() {
-  const cards = screen.getAllByRole('button', { name: /, \d+ times?/ });
-  return cards.map((card) => card.props.accessibilityLabel.split(',')[0]);
+  return screen
+    .getAllByRole('button', { name: /, \d+ times?/ })
+    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
+    .map((card) => card.props.accessibilityLabel.split(',')[0]);
 }
 
 describe('"+1"', () => {

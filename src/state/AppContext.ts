@@ -9,11 +9,13 @@ import type { Snapshot } from '@/storage/snapshot';
 
 import { type ClockStore, createClockStore } from './clockStore';
 import { createLibraryStore, type LibraryStore } from './libraryStore';
+import { createPhotoStore, type PhotoStore } from './photoStore';
 
 /** The stores and clients of one running app. */
 export interface AppDependencies {
   services: Services;
   store: LibraryStore;
+  photoStore: PhotoStore;
   clock: ClockStore;
   httpClient: AxiosInstance;
   dateFormatter: DateFormatter;
@@ -28,6 +30,7 @@ export function createAppDependencies(services: Services, snapshot: Snapshot): A
   return {
     services,
     store: createLibraryStore({ storage, getNow, createId: createUuid, dateFormatter }, snapshot),
+    photoStore: createPhotoStore(services.fileStore),
     clock: createClockStore(getNow),
     httpClient: createHttpClient(services),
     dateFormatter,

@@ -5,6 +5,8 @@ import type { CorruptStorage } from './loadSnapshot';
 import { LAYOUT_VERSION } from './migrations';
 import type { Snapshot } from './snapshot';
 
+const QUARANTINE_PREFIX = 'quarantine/';
+
 /** Returns every stored value as one JSON object. A value that cannot be read is null. */
 export async function exportRawData(storage: KeyValueStorage): Promise<string> {
   const values: Record<string, string | null> = {};
@@ -31,7 +33,7 @@ export async function quarantineUnreadableValues(
   const entries = Object.entries(unreadableEntries);
   await storage.setMany(
     Object.fromEntries(
-      entries.map(([key, value]) => [`quarantine/${now.toISOString()}/${key}`, value]),
+      entries.map(([key, value]) => [`${QUARANTINE_PREFIX}${now.toISOString()}/${key}`, value]),
     ),
   );
   await storage.setMany({
@@ -39,4 +41,8 @@ export async function quarantineUnreadableValues(
     ...serializeChanges(readableSnapshot, repairedSnapshot),
     [LAYOUT_VERSION_KEY]: String(LAYOUT_VERSION),
   });
+}
+
+export async function hasQuarantinedValues(storage: KeyValueStorage): Promise<boolean> {
+  return (await storage.getAllKeys()).some((key) => key.startsWith(QUARANTINE_PREFIX));
 }

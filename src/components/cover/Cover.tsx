@@ -11,6 +11,8 @@ interface CoverProps {
   title: string;
   size: number;
   imageUri?: string | null;
+  /** Shown if `imageUri` is absent or fails to load. */
+  fallbackImageUri?: string | null;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,22 +21,25 @@ export const Cover = memo(function Cover({
   title,
   size,
   imageUri,
+  fallbackImageUri,
   style,
 }: CoverProps): ReactElement {
   const styles = useStyles();
-  // Holds the URI rather than a flag, so a recycled cover tries its next image.
-  const [failedUri, setFailedUri] = useState<string | null>(null);
-  if (!imageUri || imageUri === failedUri) {
+  // Holds the last two URIs rather than a flag, so a recycled cover tries its next images.
+  const [failedUris, setFailedUris] = useState<readonly string[]>([]);
+  const uri = [imageUri, fallbackImageUri].find((value) => value && !failedUris.includes(value));
+  if (!uri) {
     return <CoverArt title={title} size={size} {...getCoverDesign(title)} style={style} />;
   }
   return (
     <View aria-hidden style={[getCoverShape(size), styles.frame, style]}>
       <Image
-        key={imageUri}
-        source={{ uri: imageUri }}
+        key={uri}
+        source={{ uri }}
+        fadeDuration={0}
         resizeMode="contain"
         accessibilityIgnoresInvertColors
-        onError={() => setFailedUri(imageUri)}
+        onError={() => setFailedUris([...failedUris.slice(-1), uri])}
         style={styles.image}
       />
     </View>

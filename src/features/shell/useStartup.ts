@@ -17,6 +17,7 @@ async function loadApp(services: Services, options: ReloadOptions): Promise<Star
   const result = await loadSnapshot(services.storage);
   if (result.status !== 'loaded') return { status: 'failed', failure: result };
   const dependencies = createAppDependencies(services, result.snapshot);
+  await dependencies.photoStore.loadPhotos();
   return { status: 'ready', dependencies, ...options };
 }
 

@@ -43,10 +43,15 @@ dialog.tool .actions {
 .scanner form {
   position: absolute;
   z-index: 1;
-  top: 8px;
-  left: 8px;
+  top: 12px;
+  left: 12px;
 }
 
 .scanner input {
-  width: 130px;
+  width: 120px;
+  min-height: 0;
+  padding: 4px 10px;
+  border: 0;
+  border-radius: 999px;
+  font: 11px Geist-Regular;
 }

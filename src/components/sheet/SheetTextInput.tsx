@@ -1,6 +1,20 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ComponentType, type ReactElement, type Ref, useLayoutEffect, useState } from 'react';
+import {
+  type ComponentType,
+  type ReactElement,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
+
+import { durations } from '@/theme/tokens';
+
+/** Focusing during the sheet's opening animation positions the sheet for the wrong height. */
+const AUTO_FOCUS_DELAY_MS = durations.slow + 100;
 
 type SheetTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -12,10 +26,20 @@ const Input = BottomSheetTextInput as ComponentType<SheetTextInputProps>;
  * for that commit, because resetting the native text would move the caret and end IME composition.
  */
 export function SheetTextInput({
+  ref,
+  autoFocus,
   value,
   onChangeText,
   ...inputProps
 }: SheetTextInputProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput);
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   const [pendingText, setPendingText] = useState<string>();
   useLayoutEffect(() => {
     if (pendingText !== undefined) {
@@ -30,6 +54,7 @@ export function SheetTextInput({
 
   return (
     <Input
+      ref={inputRef}
       value={value === undefined ? undefined : (pendingText ?? value)}
       onChangeText={handleChangeText}
       {...inputProps}

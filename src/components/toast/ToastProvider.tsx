@@ -13,6 +13,11 @@ function getTimeout({ actions, chips, tone }: ToastOptions): number {
   return actions?.length || chips || tone === 'danger' ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
 }
 
+/** An open sheet takes precedence over the screens beneath it. */
+function selectPlacement(placements: ToastPlacement[]): ToastPlacement | undefined {
+  return placements.find(({ edge }) => edge === 'top') ?? placements.at(-1);
+}
+
 /** Shows one toast at a time, above `children` and any sheets among them. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
@@ -37,7 +42,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         {children}
       </RegisterToastPlacementContext>
       {toast && (
-        <ToastHost toast={toast} placement={placements.at(-1)} onHide={controller.hideToast} />
+        <ToastHost
+          toast={toast}
+          placement={selectPlacement(placements)}
+          onHide={controller.hideToast}
+        />
       )}
     </ToastContext>
   );

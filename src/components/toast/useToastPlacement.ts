@@ -28,7 +28,7 @@ function useIsScreenFocused(): boolean {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
-/** Positions toasts while the calling screen is focused. The latest caller takes precedence. */
+/** Positions toasts while the calling screen is focused. */
 export function useToastPlacement(edge: ToastPlacement['edge'], offset: number): void {
   const registerPlacement = useContext(RegisterToastPlacementContext);
   const isFocused = useIsScreenFocused();

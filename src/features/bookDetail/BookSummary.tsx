@@ -11,7 +11,7 @@ import { formatAge } from '@/domain/age';
 import { formatNumber } from '@/domain/formatCount';
 import { listReadings } from '@/domain/library/queries';
 import type { Book, Child } from '@/domain/records';
-import { getAverageMood, getExternalTotal, getFirstReadAt } from '@/domain/totals';
+import { getAverageMood, getBookTotal, getFirstReadAt } from '@/domain/totals';
 import { BookCover } from '@/features/books/BookCover';
 import { formatCredits } from '@/features/books/formatCredits';
 import { useApp } from '@/state/AppContext';
@@ -31,7 +31,7 @@ export function BookSummary({ book, child }: BookSummaryProps): ReactElement {
   const today = useToday();
   const { width, fontScale } = useWindowDimensions();
   const readings = useLibrary((library) => listReadings(library, book.id));
-  const externalTotal = useLibrary((library) => getExternalTotal(library, book.id));
+  const total = useLibrary((library) => getBookTotal(library, book.id));
   const firstReadAt = getFirstReadAt(readings);
   const firstRead =
     firstReadAt &&
@@ -62,29 +62,17 @@ export function BookSummary({ book, child }: BookSummaryProps): ReactElement {
         </View>
       </View>
       {book.note !== null && <Text tone="secondary">{book.note}</Text>}
-      <View style={styles.statistics}>
-        <Card>
-          <StatisticRow>
-            <Statistic
-              align="center"
-              value={formatNumber(readings.length + externalTotal)}
-              label="Times read"
-            />
-            <Statistic align="center" value={firstRead ?? NO_VALUE} label="First read" />
-            <Statistic
-              align="center"
-              value={getAverageMood(readings)?.toFixed(1) ?? NO_VALUE}
-              label="Mood"
-            />
-          </StatisticRow>
-        </Card>
-        {externalTotal > 0 && (
-          <Text variant="secondary" style={styles.breakdown}>
-            {formatNumber(readings.length)} logged here + {formatNumber(externalTotal)} counted
-            elsewhere
-          </Text>
-        )}
-      </View>
+      <Card>
+        <StatisticRow>
+          <Statistic align="center" value={formatNumber(total)} label="Times read" />
+          <Statistic align="center" value={firstRead ?? NO_VALUE} label="First read" />
+          <Statistic
+            align="center"
+            value={getAverageMood(readings)?.toFixed(1) ?? NO_VALUE}
+            label="Mood"
+          />
+        </StatisticRow>
+      </Card>
     </>
   );
 }
@@ -94,6 +82,4 @@ const styles = StyleSheet.create({
   stackedIdentity: { flexDirection: 'column' },
   details: { flexShrink: 1, gap: spacing.xs },
   tags: { marginTop: 2 },
-  statistics: { gap: spacing.sm },
-  breakdown: { paddingHorizontal: spacing.xs },
 });

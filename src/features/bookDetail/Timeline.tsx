@@ -21,11 +21,10 @@ interface TimelineProps {
   book: Book;
   child: Child;
   header: ReactNode;
-  footer: ReactNode;
 }
 
 /** A book's readings as the scrolling body of Book Detail. */
-export function Timeline({ book, child, header, footer }: TimelineProps): ReactElement {
+export function Timeline({ book, child, header }: TimelineProps): ReactElement {
   const canEdit = useCanEditShelf(book.shelfId);
   const { openReadingSheet } = useReadingSheet();
   const deleteReadingWithUndo = useReadingDeletion();
@@ -59,7 +58,6 @@ export function Timeline({ book, child, header, footer }: TimelineProps): ReactE
             notes.
           </Text>
         }
-        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={[styles.list, bottomPaddingStyle]}
       />
@@ -87,5 +85,4 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.gutter },
   header: { gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
   emptyMessage: { padding: spacing.xl },
-  footer: { paddingTop: spacing.sm },
 });

@@ -48,7 +48,7 @@ export function DeleteChildSheet({
       </Text>
       <TextField
         label="Type the name to confirm"
-        placeholder={child.name}
+        hint={`Type “${child.name}”.`}
         value={typedName}
         onChangeText={setTypedName}
         autoCorrect={false}

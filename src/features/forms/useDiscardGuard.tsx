@@ -28,6 +28,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
     discardDialog: blockedAction && (
       <ConfirmDialog
         title="Discard changes?"
+        message="What you entered here won’t be saved."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDanger

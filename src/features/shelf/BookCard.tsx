@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PlusOneButton } from '@/components/PlusOneButton';
 import { Text } from '@/components/Text';
@@ -26,6 +26,7 @@ export const BookCard = memo(function BookCard({
   actions: { onOpen, onLog, onLongPress },
 }: BookCardProps): ReactElement {
   const activity = useBookActivity(book);
+  const titleLineCount = Math.ceil(useWindowDimensions().fontScale);
   const coverAreaStyle = { height: coverSize };
   return (
     <View style={styles.card}>
@@ -35,7 +36,7 @@ export const BookCard = memo(function BookCard({
         onLongPress={onLongPress && (() => onLongPress(book))}
       >
         <BookCover book={book} size={coverSize} />
-        <Text variant="label" numberOfLines={1} style={styles.title}>
+        <Text variant="label" numberOfLines={titleLineCount} style={styles.title}>
           {book.title}
         </Text>
         <BookCountLine bookId={book.id} activity={activity} />

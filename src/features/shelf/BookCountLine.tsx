@@ -22,7 +22,7 @@ export function BookCountLine({ bookId, activity }: BookCountLineProps): ReactEl
       </AnimatedCount>
       {activity.lastReadLabel !== null && (
         <Text variant="metadata" numberOfLines={1} style={styles.date}>
-          {`\u00a0· ${activity.lastReadLabel}`}
+          · {activity.lastReadLabel}
         </Text>
       )}
     </View>
@@ -30,6 +30,6 @@ export function BookCountLine({ bookId, activity }: BookCountLineProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, alignItems: 'center' },
   date: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
 import { PlusOneButton } from '@/components/PlusOneButton';
@@ -20,6 +21,7 @@ export const BookRow = memo(function BookRow({
   actions: { onOpen, onLog, onLongPress, onEdit, onDelete },
 }: BookRowProps): ReactElement {
   const activity = useBookActivity(book);
+  const titleLineCount = Math.ceil(useWindowDimensions().fontScale);
   return (
     <SwipeRow
       itemName={book.title}
@@ -29,7 +31,7 @@ export const BookRow = memo(function BookRow({
     >
       <ListRow
         title={book.title}
-        titleLineCount={1}
+        titleLineCount={titleLineCount}
         subtitle={book.author}
         accessibilityLabel={activity.accessibilityLabel}
         leading={<BookCover book={book} size={60} />}

@@ -1,3 +1,9 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Clock from 'lucide-react-native/icons/clock';
+import Hand from 'lucide-react-native/icons/hand';
+import Heart from 'lucide-react-native/icons/heart';
 import Move from 'lucide-react-native/icons/move';
 import type { ReactElement } from 'react';
 
@@ -6,6 +12,14 @@ import { MenuSheet } from '@/components/sheet/MenuSheet';
 import { SORT_MODES, type SortMode } from '@/domain/records';
 
 import { SORT_MODE_LABELS } from './sortModeLabels';
+
+const SORT_MODE_ICONS: Record<SortMode, LucideIcon> = {
+  custom: Hand,
+  count: Heart,
+  added: CalendarPlus,
+  lastRead: Clock,
+  title: ArrowDownAZ,
+};
 
 interface SortMenuProps {
   sortMode: SortMode;
@@ -22,6 +36,7 @@ export function SortMenu({ sortMode, onSelect, onReorder, onClose }: SortMenuPro
       onClose={onClose}
       items={SORT_MODES.map((mode) => ({
         label: SORT_MODE_LABELS[mode],
+        icon: SORT_MODE_ICONS[mode],
         isChecked: mode === sortMode,
         onPress: () => onSelect(mode),
       }))}

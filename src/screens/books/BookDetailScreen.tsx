@@ -7,8 +7,8 @@ import { findChildShelf, findLiveBook } from '@/domain/library/queries';
 import type { ExternalCount } from '@/domain/records';
 import { BookMenu } from '@/features/bookDetail/BookMenu';
 import { BookSummary } from '@/features/bookDetail/BookSummary';
+import { ExternalCountBreakdown } from '@/features/bookDetail/ExternalCountBreakdown';
 import { Timeline } from '@/features/bookDetail/Timeline';
-import { ExternalCountList } from '@/features/externalCounts/ExternalCountList';
 import { ExternalCountSheet } from '@/features/externalCounts/ExternalCountSheet';
 import { useReadingSheet } from '@/features/readings/ReadingSheetProvider';
 import { MissingRecordScreen } from '@/features/shell/MissingRecordScreen';
@@ -43,12 +43,14 @@ export function BookDetailScreen({ route, navigation }: ScreenProps<'BookDetail'
         <Timeline
           book={book}
           child={child}
-          header={<BookSummary book={book} child={child} />}
-          footer={
-            <ExternalCountList
-              parentId={book.id}
-              onEdit={canEdit ? (entry) => setCountSheet({ entry }) : undefined}
-            />
+          header={
+            <>
+              <BookSummary book={book} child={child} />
+              <ExternalCountBreakdown
+                bookId={book.id}
+                onEdit={canEdit ? (entry) => setCountSheet({ entry }) : undefined}
+              />
+            </>
           }
         />
         {countSheet && (

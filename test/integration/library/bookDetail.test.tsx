@@ -141,6 +141,7 @@ describe('external counts', () => {
 
   test('its number and date can be corrected', async () => {
     const phone = await openBook({ externalCount });
+    await pressButton(/12 counted elsewhere/);
     await pressButton(/^12 readings/);
     await fillField('Number of readings', '21');
     await pressButton(/^Counted on/);
@@ -152,6 +153,7 @@ describe('external counts', () => {
 
   test('Undo brings a deleted count back', async () => {
     await openBook({ externalCount });
+    await pressButton(/12 counted elsewhere/);
     await pressButton(/^12 readings/);
     await pressButton('Delete count');
     await pressButton('Undo');

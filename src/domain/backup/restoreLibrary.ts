@@ -5,7 +5,7 @@ import {
   type LocalRecordLists,
   updateLibrary,
 } from '../library/library';
-import { listChildShelves, listBooks, listReadings } from '../library/queries';
+import { findChildShelf, listBooks, listReadings } from '../library/queries';
 import { listShelfRecords, type ShelfRecords } from '../library/shelfRecords';
 import { type BaseRecord, RECORD_TYPES, type RecordType } from '../records';
 import type { BackupFile } from './backupSchema';
@@ -53,6 +53,15 @@ function mergeVersions<Item extends BaseRecord>(
   return [...recordsById.values()];
 }
 
+/** Only the server can record a merge, so a merged book is never uploaded. */
+function isMergedBook(record: BaseRecord): boolean {
+  return 'mergedIntoBookId' in record && record.mergedIntoBookId !== null;
+}
+
+function setPending(record: PendingRecord, pending: boolean): PendingRecord {
+  return record.pending === pending ? record : { ...record, pending };
+}
+
 function restoreShelf(
   phoneRecords: ShelfRecords | null,
   backupRecords: ShelfRecords,
@@ -60,10 +69,9 @@ function restoreShelf(
 ): LocalRecordLists {
   // A supporter's copy comes from the server, and a backup can add nothing to it.
   if (phoneRecords && (isReadOnly || backupRecords.shelf.length === 0)) return phoneRecords;
-  const pending = !isReadOnly;
   return collectRecords((type) =>
     mergeVersions<PendingRecord>(phoneRecords?.[type] ?? [], backupRecords[type]).map((record) =>
-      record.pending === pending ? record : { ...record, pending },
+      setPending(record, !isReadOnly && !isMergedBook(record)),
     ),
   );
 }
@@ -96,18 +104,17 @@ export function restoreLibrary(
   return updateLibrary(EMPTY_LIBRARY, { ...records, reading });
 }
 
-function listVisibleIds(library: Library): string[] {
-  return listChildShelves(library).flatMap(({ shelf }) => [
-    shelf.id,
-    ...listBooks(library, shelf.id).flatMap((book) => [
-      book.id,
-      ...listReadings(library, book.id).map(({ id }) => id),
-    ]),
-  ]);
-}
-
-/** Whether `phoneLibrary` shows a child, book or reading that `restoredLibrary` does not. */
-export function hasRemovedRecords(phoneLibrary: Library, restoredLibrary: Library): boolean {
-  const restoredIds = new Set(listVisibleIds(restoredLibrary));
-  return listVisibleIds(phoneLibrary).some((id) => !restoredIds.has(id));
+/** Whether the phone shows a child, book or reading on `shelfId` that the backup does not show. */
+export function hasRecordsOutsideBackup(
+  phoneLibrary: Library,
+  backupLibrary: Library,
+  shelfId: string,
+): boolean {
+  if (!findChildShelf(backupLibrary, shelfId)) return true;
+  const backupBookIds = new Set(listBooks(backupLibrary, shelfId).map(({ id }) => id));
+  return listBooks(phoneLibrary, shelfId).some((book) => {
+    if (!backupBookIds.has(book.id)) return true;
+    const backupReadingIds = new Set(listReadings(backupLibrary, book.id).map(({ id }) => id));
+    return listReadings(phoneLibrary, book.id).some(({ id }) => !backupReadingIds.has(id));
+  });
 }

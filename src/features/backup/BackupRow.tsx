@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import type { RecordCounts } from '@/domain/commands/applyChanges';
+import type { Instant } from '@/domain/records';
+import { useApp } from '@/state/AppContext';
+import { useToday } from '@/state/hooks';
+
+import { formatCounts } from './formatCounts';
+
+interface BackupRowProps {
+  icon: LucideIcon;
+  backup: RecordCounts & { createdAt: Instant };
+  onPress: () => void;
+}
+
+export function BackupRow({ icon, backup, onPress }: BackupRowProps): ReactElement {
+  const { dateFormatter } = useApp();
+  const title = dateFormatter.formatRelativeDateTime(new Date(backup.createdAt), useToday());
+  const subtitle = formatCounts(backup);
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      accessibilityLabel={`${title}, ${subtitle}`}
+      leading={<IconTile icon={icon} />}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}

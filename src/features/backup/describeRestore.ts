@@ -1,0 +1,34 @@
+import { hasRecordsOutsideBackup } from '@/domain/backup/restoreLibrary';
+import { countVisibleRecords, type RecordCounts } from '@/domain/commands/applyChanges';
+import { listChildShelves } from '@/domain/library/queries';
+import type { Snapshot } from '@/storage/snapshot';
+
+import { type Backup, listSyncedShelfIds } from './backupSnapshot';
+
+export interface RestoreDescription {
+  childNames: string[];
+  backupCounts: RecordCounts;
+  /** Null on a phone without a child. */
+  phoneCounts: RecordCounts | null;
+  /** Whether replacing would remove a child, book or reading from the phone. */
+  isRemovingRecords: boolean;
+  hasSharedShelves: boolean;
+}
+
+/** What the confirmation tells the user about restoring `backup` over `snapshot`. */
+export function describeRestore(snapshot: Snapshot, backup: Backup): RestoreDescription {
+  const syncedShelfIds = listSyncedShelfIds(snapshot, backup);
+  const replacedShelfIds = listChildShelves(snapshot.library)
+    .map(({ shelf }) => shelf.id)
+    .filter((shelfId) => !syncedShelfIds.includes(shelfId));
+  const phoneCounts = countVisibleRecords(snapshot.library);
+  return {
+    childNames: listChildShelves(backup.library).map(({ child }) => child.name),
+    backupCounts: countVisibleRecords(backup.library),
+    phoneCounts: phoneCounts.childCount === 0 ? null : phoneCounts,
+    isRemovingRecords: replacedShelfIds.some((shelfId) =>
+      hasRecordsOutsideBackup(snapshot.library, backup.library, shelfId),
+    ),
+    hasSharedShelves: syncedShelfIds.length > 0 || backup.sharedShelves.length > 0,
+  };
+}

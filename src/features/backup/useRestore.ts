@@ -1,0 +1,61 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import type { Action } from '@/components/action';
+import { useToast } from '@/components/toast/useToast';
+import { countVisibleRecords } from '@/domain/commands/applyChanges';
+import { useRootNavigation } from '@/features/shell/useRootNavigation';
+import { useApp } from '@/state/AppContext';
+
+import type { UndoPoint } from './backupDocuments';
+import { useBackupController } from './BackupProvider';
+import type { RestoreMode } from './backupSnapshot';
+import { formatBooksAndReadings } from './formatCounts';
+import type { RestoreOutcome, RestoreSource } from './restoreBackup';
+import { loadUndoPoint } from './restoreSources';
+
+interface RestoreRequest {
+  source: RestoreSource;
+  mode: RestoreMode;
+}
+
+/** Restores a backup, then calls `onRestored`, opens the Shelf and offers Undo. */
+export function useRestore(
+  onRestored: () => void,
+): UseMutationResult<RestoreOutcome, Error, RestoreRequest> {
+  const { services } = useApp();
+  const controller = useBackupController();
+  const navigation = useRootNavigation();
+  const { showToast } = useToast();
+
+  async function undoRestore(undoPoint: UndoPoint): Promise<void> {
+    try {
+      await controller.restore(await loadUndoPoint(services, undoPoint), 'replace');
+      showToast({ message: 'Restore undone' });
+    } catch {
+      showToast({ tone: 'danger', message: 'Couldn’t undo. Try again in Settings, under Backup.' });
+    }
+  }
+
+  function listActions({ undoPoint, needsSignIn }: RestoreOutcome): Action[] {
+    const actions: Action[] = [];
+    if (needsSignIn)
+      actions.push({ label: 'Sign in', onPress: () => navigation.navigate('SignIn') });
+    if (undoPoint) actions.push({ label: 'Undo', onPress: () => void undoRestore(undoPoint) });
+    return actions;
+  }
+
+  return useMutation({
+    mutationFn: ({ source, mode }) => controller.restore(source, mode),
+    gcTime: 0,
+    onSuccess: (outcome, { source }) => {
+      const counts = countVisibleRecords(source.backup.library);
+      onRestored();
+      navigation.popTo('Home', { screen: 'Shelf' });
+      services.haptics.playSuccess();
+      showToast({
+        message: `Restored ${formatBooksAndReadings(counts)}`,
+        actions: listActions(outcome),
+      });
+    },
+  });
+}

@@ -1,0 +1,58 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { countVisibleRecords } from '@/domain/commands/applyChanges';
+import type { LocalRecordLists } from '@/domain/library/library';
+import { createDriveStatus, type DriveStatus } from '@/features/backup/backupDocuments';
+
+import { buildSnapshot } from '../../../dev/sampleData/recordBuilders';
+import type { FakeServices } from '../../fakes/createFakeServices';
+import { BACKUP_TIME, buildBackupText } from '../../fixtures/backups';
+import { createPhone, launchApp, openTab, pressButton } from '../renderApp';
+
+export const CONSENT_LINK = 'oncemore://backup/callback?code=one-time-code';
+
+export function createConnectedPhone(
+  records: LocalRecordLists,
+  status: Partial<DriveStatus> = {},
+  documents = {},
+) {
+  const driveStatus = { ...createDriveStatus('parent@example.com'), ...status };
+  return createPhone(records, { ...documents, driveStatus });
+}
+
+/** Makes a backup of `records`, dated yesterday, the newest one in the phone's Drive. */
+export function addDriveBackup(phone: FakeServices, records: LocalRecordLists, documents = {}) {
+  const { backups } = phone.backupStore.drive;
+  const text = buildBackupText(records, documents);
+  const summary = {
+    ...countVisibleRecords(buildSnapshot(records).library),
+    id: `earlier-${backups.length}`,
+    createdAt: BACKUP_TIME.toISOString(),
+    byteCount: text.length,
+  };
+  backups.unshift({ summary, text });
+}
+
+export async function openBackupScreen() {
+  await openTab('Settings');
+  await pressButton(/^Backup/);
+}
+
+export async function launchOnBackupScreen(phone: FakeServices) {
+  await launchApp(phone);
+  await openBackupScreen();
+  return phone;
+}
+
+export function deliverLink(phone: FakeServices, url: string) {
+  return act(async () => phone.links.deliverUrl(url));
+}
+
+export async function backUpNow() {
+  await pressButton('Back up now');
+  await screen.findByText('Backed up to Google Drive');
+}
+
+export function findAlert(name: RegExp) {
+  return screen.findByRole('alert', { name });
+}

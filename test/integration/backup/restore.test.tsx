@@ -1,0 +1,310 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+
+import type { LocalRecordLists } from '@/domain/library/library';
+import { MAX_BACKUP_FILE_BYTES } from '@/domain/limits';
+import { getPhotoLocation } from '@/storage/photoFiles';
+
+import type { FakeServices } from '../../fakes/createFakeServices';
+import { buildBackupText, buildHistory } from '../../fixtures/backups';
+import { buildMemberDocuments, moonBook, oneChild, ren, renShelf } from '../../fixtures/family';
+import { createPhone, launchApp, pressButton, pressControl, restartApp } from '../renderApp';
+import {
+  addDriveBackup,
+  CONSENT_LINK,
+  createConnectedPhone,
+  deliverLink,
+  findAlert,
+  launchOnBackupScreen,
+  openBackupScreen,
+} from './backupActions';
+
+const PHOTO_ID = 'a'.repeat(64);
+const PHOTO_BYTES = new Uint8Array([1, 2, 3]);
+const PHOTO_RECORDS = { ...oneChild, book: [{ ...moonBook, coverPhotoId: PHOTO_ID }] };
+const REN_RECORDS = { child: [ren], shelf: [renShelf] };
+
+async function pickFile(phone: FakeServices, text: string) {
+  phone.documentPicker.setDocument('backup.json', text);
+  await pressButton('Restore from a file');
+}
+
+async function confirmFile(phone: FakeServices, records: LocalRecordLists) {
+  await launchOnBackupScreen(phone);
+  await pickFile(phone, buildBackupText(records));
+  await screen.findByRole('heading', { name: 'Restore this backup?' });
+  return phone;
+}
+
+async function openDriveAtFirstLaunch(phone: FakeServices) {
+  await launchApp(phone);
+  await pressButton('Restore my records');
+  await pressButton('Google Drive');
+  await pressButton('Connect Google Drive');
+  await deliverLink(phone, CONSENT_LINK);
+}
+
+async function restoreFromDriveAtFirstLaunch(phone: FakeServices) {
+  await openDriveAtFirstLaunch(phone);
+  await pressButton(/^Yesterday, 7:30 pm/);
+  await pressButton('Restore records');
+  await screen.findByRole('heading', { name: 'Shelf' });
+}
+
+function findShelfCaption(readingCount: number) {
+  return screen.findByText(`1 book · ${readingCount} readings`);
+}
+
+describe('at first launch', () => {
+  test('Google Drive, a file and a recovery code are offered', async () => {
+    await launchApp(createPhone());
+
+    await pressButton('Restore my records');
+
+    for (const name of ['Google Drive', 'A backup file', 'A recovery code']) {
+      expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+    }
+  });
+
+  test('everything returns from Drive', async () => {
+    const phone = createPhone();
+    addDriveBackup(phone, buildHistory(5));
+
+    await restoreFromDriveAtFirstLaunch(phone);
+
+    expect(await findShelfCaption(5)).toBeOnTheScreen();
+  });
+
+  test('everything returns from a file', async () => {
+    const phone = await launchApp(createPhone());
+    phone.documentPicker.setDocument('backup.json', buildBackupText(buildHistory(5)));
+
+    await pressButton('Restore my records');
+    await pressButton('A backup file');
+    await pressButton('Restore records');
+
+    expect(await findShelfCaption(5)).toBeOnTheScreen();
+  });
+
+  test('an empty Drive offers another account', async () => {
+    await openDriveAtFirstLaunch(createPhone());
+
+    expect(await screen.findByRole('heading', { name: 'No backup found' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Use another account' })).toBeOnTheScreen();
+  });
+
+  test('a failed list can be retried', async () => {
+    const phone = createPhone();
+    addDriveBackup(phone, buildHistory(5));
+    phone.backupStore.failures.listBackups = 'unavailable';
+    await openDriveAtFirstLaunch(phone);
+    await screen.findByRole('heading', { name: 'Couldn’t reach Google Drive' });
+
+    phone.backupStore.failures = {};
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('button', { name: /5 readings/ })).toBeOnTheScreen();
+  });
+
+  test('a failed download can be retried', async () => {
+    const phone = createPhone();
+    addDriveBackup(phone, buildHistory(5));
+    phone.backupStore.failures.download = 'unavailable';
+    await openDriveAtFirstLaunch(phone);
+    await pressButton(/5 readings/);
+    await findAlert(/Couldn’t reach Google Drive/);
+
+    phone.backupStore.failures = {};
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('heading', { name: 'Restore this backup?' })).toBeOnTheScreen();
+  });
+
+  test('cover photos return from Drive', async () => {
+    const phone = createPhone();
+    addDriveBackup(phone, PHOTO_RECORDS);
+    phone.backupStore.drive.photos.set(PHOTO_ID, PHOTO_BYTES);
+
+    await restoreFromDriveAtFirstLaunch(phone);
+
+    expect(await phone.fileStore.readBytes(getPhotoLocation(PHOTO_ID))).toEqual(PHOTO_BYTES);
+  });
+
+  test('a failed photo does not fail the restore, and returns at the next launch', async () => {
+    const phone = createPhone();
+    addDriveBackup(phone, PHOTO_RECORDS);
+    phone.backupStore.drive.photos.set(PHOTO_ID, PHOTO_BYTES);
+    phone.backupStore.failures.downloadPhoto = 'unavailable';
+    await restoreFromDriveAtFirstLaunch(phone);
+
+    phone.backupStore.failures = {};
+    await restartApp(phone);
+
+    await waitFor(async () => {
+      expect(await phone.fileStore.hasFile(getPhotoLocation(PHOTO_ID))).toBe(true);
+    });
+  });
+
+  test('signing in is offered when Drive has no recovery code for the backup', async () => {
+    const phone = createPhone();
+    const account = { userId: '11111111-1111-4111-8111-111111111111', displayName: 'Mom' };
+    addDriveBackup(phone, oneChild, { account });
+
+    await restoreFromDriveAtFirstLaunch(phone);
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+});
+
+test('the user chooses among the backups', async () => {
+  const phone = createConnectedPhone(oneChild);
+  addDriveBackup(phone, buildHistory(2));
+  addDriveBackup(phone, buildHistory(7));
+  await launchOnBackupScreen(phone);
+
+  await pressButton('Restore');
+  await pressButton(/2 readings/);
+  await pressButton('Restore records');
+
+  expect(await findShelfCaption(2)).toBeOnTheScreen();
+});
+
+test('the recovery screen restores records that became unreadable', async () => {
+  const history = buildHistory(5);
+  const phone = createPhone(history);
+  phone.storage.entries.set(`book/${moonBook.id.slice(0, 2)}`, '[{"id":');
+  phone.documentPicker.setDocument('backup.json', buildBackupText(history));
+  await launchApp(phone);
+
+  await pressButton('Restore from a backup');
+  await pressButton('A backup file');
+  await pressButton('Restore records');
+
+  expect(await findShelfCaption(5)).toBeOnTheScreen();
+});
+
+test('an invalid file gives one error and changes nothing', async () => {
+  const phone = await launchOnBackupScreen(createPhone(buildHistory(3)));
+  const entriesBefore = new Map(phone.storage.entries);
+
+  await pickFile(phone, '{"schemaVersion":999}');
+
+  expect(await findAlert(/from a newer version of Oncemore/)).toBeOnTheScreen();
+  expect(phone.storage.entries).toEqual(entriesBefore);
+});
+
+test('a file over the limit is refused before it is read', async () => {
+  const phone = await launchOnBackupScreen(createPhone(oneChild));
+  const readText = jest.fn();
+  const byteCount = MAX_BACKUP_FILE_BYTES + 1;
+  phone.documentPicker.result = { name: 'video.json', byteCount, readText, readBytes: jest.fn() };
+
+  await pressButton('Restore from a file');
+
+  expect(await findAlert(/up to 150 MB/)).toBeOnTheScreen();
+  expect(readText).not.toHaveBeenCalled();
+});
+
+test('the confirmation on a shared shelf says that the family’s changes still apply', async () => {
+  await confirmFile(createPhone(oneChild, buildMemberDocuments('partner')), buildHistory(2));
+
+  expect(screen.getByText(/family’s newer changes and deletions still apply/)).toBeOnTheScreen();
+});
+
+describe('when the phone has records that the backup lacks', () => {
+  function confirmSmallerBackup() {
+    return confirmFile(createPhone(buildHistory(5)), buildHistory(2));
+  }
+
+  test('the confirmation shows both sets of counts and the backup’s date', async () => {
+    await confirmSmallerBackup();
+
+    expect(screen.getAllByRole('summary').map(({ props }) => props['aria-label'])).toEqual([
+      'Backup · Hana: 1 child · 1 book · 2 readings',
+      'On this phone now: 1 child · 1 book · 5 readings',
+    ]);
+    expect(screen.getByText('Yesterday, 7:30 pm')).toBeOnTheScreen();
+  });
+
+  test('closing the confirmation changes nothing', async () => {
+    const phone = await confirmSmallerBackup();
+
+    await pressButton('Close');
+
+    await restartApp(phone);
+    expect(await findShelfCaption(5)).toBeOnTheScreen();
+  });
+
+  test('the phone’s records can be kept too', async () => {
+    await confirmSmallerBackup();
+
+    await pressControl('checkbox', /^Keep this phone’s records too/);
+    await pressButton('Restore records');
+
+    expect(await findShelfCaption(7)).toBeOnTheScreen();
+  });
+
+  test('the restore can be undone at once', async () => {
+    await confirmSmallerBackup();
+    await pressButton('Replace my records');
+    await findShelfCaption(2);
+
+    await pressButton('Undo');
+
+    expect(await findShelfCaption(5)).toBeOnTheScreen();
+  });
+
+  test('the restore can be undone after a restart', async () => {
+    const phone = await confirmSmallerBackup();
+    await pressButton('Replace my records');
+    await findShelfCaption(2);
+    await restartApp(phone);
+
+    await openBackupScreen();
+    await pressButton(/5 readings/);
+    await pressButton('Replace my records');
+
+    expect(await findShelfCaption(5)).toBeOnTheScreen();
+  });
+
+  test('the undo file is deleted after 30 days', async () => {
+    const phone = await confirmSmallerBackup();
+    await pressButton('Replace my records');
+    await findShelfCaption(2);
+    phone.clock.now = addDays(phone.clock.now, 30);
+
+    await restartApp(phone);
+
+    expect(await phone.fileStore.listFileNames({ directory: 'documents', name: 'undo' })).toEqual(
+      [],
+    );
+  });
+
+  test('a failed write is shown and the records stay', async () => {
+    const phone = await confirmSmallerBackup();
+    phone.storage.isWriteFailing = true;
+
+    await pressButton('Replace my records');
+
+    await findAlert(/couldn’t save the records/);
+    await restartApp(phone);
+    expect(await findShelfCaption(5)).toBeOnTheScreen();
+  });
+});
+
+test('undo returns a cover photo that was erased with its book', async () => {
+  const phone = createPhone(PHOTO_RECORDS);
+  await phone.fileStore.writeBytes(getPhotoLocation(PHOTO_ID), PHOTO_BYTES);
+  await confirmFile(phone, REN_RECORDS);
+  await pressButton('Replace my records');
+  await screen.findByRole('button', { name: 'Switch child, Ren' });
+  await phone.fileStore.removeFile(getPhotoLocation(PHOTO_ID));
+  await restartApp(phone);
+
+  await openBackupScreen();
+  await pressButton(/1 book/);
+  await pressButton('Replace my records');
+
+  await screen.findByText(/^Restored 1 book/);
+  expect(await phone.fileStore.readBytes(getPhotoLocation(PHOTO_ID))).toEqual(PHOTO_BYTES);
+});

@@ -6,8 +6,8 @@ import { ReadingListScreen } from '@/screens/readingList/ReadingListScreen';
 import { Stack } from './Stack';
 
 export type ProgressRouteParams = {
-  /** Defaults to the selected child and all dates. */
-  ReadingList: { shelfId: string; dateRange: DateRange } | undefined;
+  /** The selected child's readings. Defaults to all dates. */
+  ReadingList: { dateRange: DateRange } | undefined;
 };
 
 /** These screens need a child. */

@@ -1,8 +1,6 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { startOfWeek } from 'date-fns/startOfWeek';
-import { subWeeks } from 'date-fns/subWeeks';
+import { subDays } from 'date-fns/subDays';
 
 import { toCalendarDate } from '../calendarDate';
 import { toInstantRange } from '../dateRange';
@@ -10,10 +8,11 @@ import type { Library } from '../library/library';
 import type { CalendarDate } from '../records';
 import { getShelfActivity } from './shelfActivity';
 
+export const DAYS_PER_WEEK = 7;
 export const CALENDAR_WEEK_COUNT = 18;
+const DAY_COUNT = CALENDAR_WEEK_COUNT * DAYS_PER_WEEK;
 
 export interface ReadingCalendar {
-  /** A Sunday. */
   startDate: CalendarDate;
   /** One count for each day from `startDate` to today. External counts are left out. */
   readingCounts: number[];
@@ -25,7 +24,7 @@ export function getReadingCalendar(
   shelfId: string,
   today: Date,
 ): ReadingCalendar {
-  const firstDay = startOfWeek(subWeeks(today, CALENDAR_WEEK_COUNT - 1));
+  const firstDay = subDays(today, DAY_COUNT - 1);
   const startDate = toCalendarDate(firstDay);
   const range = toInstantRange({ startDate, endDate: toCalendarDate(today) });
 
@@ -35,7 +34,7 @@ export function getReadingCalendar(
     countsByDayStart.set(dayStart, (countsByDayStart.get(dayStart) ?? 0) + 1);
   }
   const readingCounts = Array.from(
-    { length: differenceInCalendarDays(today, firstDay) + 1 },
+    { length: DAY_COUNT },
     (_, index) => countsByDayStart.get(startOfDay(addDays(firstDay, index)).getTime()) ?? 0,
   );
   return { startDate, readingCounts, readingDayCount: countsByDayStart.size };

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Illustration } from '@/components/illustrations/Illustration';
+import { Text } from '@/components/Text';
 import type { GoalWithProgress } from '@/domain/goals/goalProgress';
 import type { ChildShelf } from '@/domain/library/queries';
 import { getShelfTotal } from '@/domain/totals';
@@ -20,19 +22,21 @@ interface GoalCardProps {
   childShelf: ChildShelf;
   /** The current goal. */
   progress: GoalWithProgress | undefined;
-  hasCalendar: boolean;
+  isSelected: boolean;
   sheets: GoalSheets;
 }
 
 export function GoalCard({
   childShelf,
   progress,
-  hasCalendar,
+  isSelected,
   sheets,
 }: GoalCardProps): ReactElement {
   const { child, shelf } = childShelf;
   const canEdit = useCanEditShelf(shelf.id);
   const shelfTotal = useLibrary((library) => getShelfTotal(library, shelf.id));
+  const isUnused = !progress && shelfTotal === 0;
+  const hasCalendar = isSelected && !isUnused;
   const newGoalLabel = progress ? 'Set a new goal' : 'Set a goal';
 
   return (
@@ -44,6 +48,14 @@ export function GoalCard({
           shelfTotal={shelfTotal}
           onPress={canEdit ? () => sheets.openGoalSheet(shelf.id, progress?.goal) : undefined}
         />
+        {canEdit && isSelected && isUnused && (
+          <View style={styles.introduction}>
+            <Illustration name="goal" />
+            <Text tone="secondary" align="center">
+              Choose a number and a date, and watch the stories add up.
+            </Text>
+          </View>
+        )}
         {canEdit && progress?.status !== 'active' && (
           <Button
             label={newGoalLabel}
@@ -55,7 +67,7 @@ export function GoalCard({
             style={[styles.newGoal, hasCalendar && styles.aboveCalendar]}
           />
         )}
-        {hasCalendar && <ReadingCalendarButton shelfId={shelf.id} childName={child.name} />}
+        {hasCalendar && <ReadingCalendarButton />}
         {canEdit ? (
           <Button
             label="Add readings counted elsewhere"
@@ -76,6 +88,12 @@ export function GoalCard({
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
+  introduction: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   newGoal: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
   aboveCalendar: { marginBottom: spacing.md },
   addCount: { justifyContent: 'flex-start', paddingHorizontal: 14, borderRadius: 0 },

@@ -9,13 +9,16 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { parseCalendarDate } from '@/domain/calendarDate';
 import { formatCount } from '@/domain/formatCount';
-import { CALENDAR_WEEK_COUNT, getReadingCalendar } from '@/domain/goals/readingCalendar';
+import {
+  CALENDAR_WEEK_COUNT,
+  DAYS_PER_WEEK,
+  getReadingCalendar,
+} from '@/domain/goals/readingCalendar';
 import { useApp } from '@/state/AppContext';
-import { useLibrary, useToday } from '@/state/hooks';
+import { useLibrary, useSelectedChildShelf, useToday } from '@/state/hooks';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-const DAYS_PER_WEEK = 7;
 const CELL_SIZE = 14;
 const CELL_GAP = 3.5;
 const CELL_PITCH = CELL_SIZE + CELL_GAP;
@@ -23,22 +26,20 @@ const GRID_WIDTH = CALENDAR_WEEK_COUNT * CELL_PITCH - CELL_GAP;
 const GRID_HEIGHT = DAYS_PER_WEEK * CELL_PITCH - CELL_GAP;
 const MIN_COUNT_FOR_FULL_COLOR = 3;
 
-/** One column for each recent week. A cell is too small to press, so the grid is one button. */
-export function ReadingCalendarButton({
-  shelfId,
-  childName,
-}: {
-  shelfId: string;
-  childName: string;
-}): ReactElement {
+/**
+ * The selected child's recent weeks as columns, with today in the last cell. A cell is too small to
+ * press, so the grid is one button.
+ */
+export function ReadingCalendarButton(): ReactElement {
   const navigation = useNavigation();
+  const { child, shelf } = useSelectedChildShelf();
   const { dateFormatter } = useApp();
   const { colors } = useTheme();
   const library = useLibrary((current) => current);
   const today = useToday();
   const { startDate, readingCounts, readingDayCount } = useMemo(
-    () => getReadingCalendar(library, shelfId, today),
-    [library, shelfId, today],
+    () => getReadingCalendar(library, shelf.id, today),
+    [library, shelf.id, today],
   );
   const caption =
     readingDayCount === 0
@@ -52,10 +53,10 @@ export function ReadingCalendarButton({
 
   return (
     <Touchable
-      aria-label={`${childName}’s reading days. ${caption}`}
+      aria-label={`${child.name}’s reading days. ${caption}`}
       accessibilityHint="Opens the reading list"
       onPress={() =>
-        navigation.navigate('ReadingList', { shelfId, dateRange: { startDate, endDate: null } })
+        navigation.navigate('ReadingList', { dateRange: { startDate, endDate: null } })
       }
       style={styles.button}
     >

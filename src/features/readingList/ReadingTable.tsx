@@ -15,7 +15,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/tokens';
 
 // Five columns do not fit a phone, so the age is under the date and the comment under the title.
-const DATE_COLUMN_WIDTH = 66;
+const DATE_COLUMN_WIDTH = 70;
 const MAX_DATE_FONT_SCALE = 1.3;
 
 interface RowOptions {
@@ -73,7 +73,7 @@ function TableRow({ row, birthday, onPressRow }: RowOptions & { row: ReadingRow 
           </Text>
           {reading.mood !== null && (
             <View style={styles.mood}>
-              <MoodFaces mood={reading.mood} size={13} />
+              <MoodFaces mood={reading.mood} size={14} />
             </View>
           )}
         </View>

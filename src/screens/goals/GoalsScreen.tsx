@@ -53,7 +53,7 @@ export function GoalsScreen(): ReactElement {
           key={childShelf.shelf.id}
           childShelf={childShelf}
           progress={goals[0]}
-          hasCalendar={childShelf === selected}
+          isSelected={childShelf === selected}
           sheets={sheets}
         />
       ))}

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -27,6 +27,8 @@ export function RankingScreen(): ReactElement {
   const library = useLibrary((current) => current);
   const now = useNow();
   const [period, setPeriod] = useState<RankingPeriod>('all');
+  const listRef = useRef<FlashListRef<RankedBook>>(null);
+  useScrollToTop(listRef);
   const bottomInsetStyle = { paddingBottom: useTabScreenInset() };
 
   const ranking = useMemo(
@@ -57,6 +59,7 @@ export function RankingScreen(): ReactElement {
     >
       <FlashList
         key={shelf.id}
+        ref={listRef}
         data={ranking}
         keyExtractor={({ book }) => book.id}
         getItemType={(_, index) => (index === 0 ? 'top' : 'row')}

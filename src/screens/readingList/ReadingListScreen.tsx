@@ -6,7 +6,6 @@ import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
 import type { DateRange } from '@/domain/dateRange';
 import { formatCount } from '@/domain/formatCount';
-import { findChildShelf } from '@/domain/library/queries';
 import {
   type DateRangePreset,
   getPresetRange,
@@ -19,7 +18,6 @@ import { describeDateRange } from '@/features/readingList/describeDateRange';
 import { ExportPdfFooter } from '@/features/readingList/ExportPdfFooter';
 import { ReadingTable } from '@/features/readingList/ReadingTable';
 import { useReadingSheet } from '@/features/readings/ReadingSheetProvider';
-import { MissingRecordScreen } from '@/features/shell/MissingRecordScreen';
 import type { ScreenProps } from '@/navigation/routes';
 import { useApp } from '@/state/AppContext';
 import { useCanEditShelf, useLibrary, useSelectedChildShelf, useToday } from '@/state/hooks';
@@ -28,8 +26,8 @@ import { spacing } from '@/theme/tokens';
 export function ReadingListScreen({ navigation, route }: ScreenProps<'ReadingList'>): ReactElement {
   const { dateFormatter } = useApp();
   const { openReadingSheet } = useReadingSheet();
-  const selectedShelfId = useSelectedChildShelf().shelf.id;
-  const shelfId = route.params?.shelfId ?? selectedShelfId;
+  const childShelf = useSelectedChildShelf();
+  const shelfId = childShelf.shelf.id;
   const canEdit = useCanEditShelf(shelfId);
   const library = useLibrary((current) => current);
   const today = useToday();
@@ -46,8 +44,6 @@ export function ReadingListScreen({ navigation, route }: ScreenProps<'ReadingLis
     () => listReadingRows(library, shelfId, dateRange),
     [library, shelfId, dateRange],
   );
-  const childShelf = findChildShelf(library, shelfId);
-  if (!childShelf) return <MissingRecordScreen title="This shelf is no longer here" />;
 
   const { child } = childShelf;
   const rangeText = describeDateRange(dateRange, dateFormatter);

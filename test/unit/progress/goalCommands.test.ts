@@ -6,7 +6,6 @@ import { listGoalsWithProgress } from '@/domain/goals/goalProgress';
 import { listMilestones } from '@/domain/goals/milestones';
 import type { LocalRecordLists } from '@/domain/library/library';
 
-import { createTestStore } from '../createTestStore';
 import {
   book,
   buildCountEntry,
@@ -15,7 +14,8 @@ import {
   buildShelfRecords,
   shelf,
   toInstant,
-} from './buildShelfRecords';
+} from '../../fixtures/shelfRecords';
+import { createTestStore } from '../createTestStore';
 
 const NEW_GOAL = { shelfId: shelf.id, target: 7, startDate: '2026-06-15', deadline: '2026-07-15' };
 const IN_JUNE = '2026-06-05T19:00';

@@ -7,7 +7,6 @@ import {
 import { getReadingCalendar } from '@/domain/goals/readingCalendar';
 import type { LocalRecordLists } from '@/domain/library/library';
 
-import { setTimeZone } from '../../setup/setTimeZone';
 import {
   book,
   buildCountEntry,
@@ -16,7 +15,8 @@ import {
   buildReadings,
   shelf,
   toInstant,
-} from './buildShelfRecords';
+} from '../../fixtures/shelfRecords';
+import { setTimeZone } from '../../setup/setTimeZone';
 
 const TODAY = '2026-06-16T00:00';
 

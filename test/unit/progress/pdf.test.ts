@@ -4,7 +4,7 @@ import type { Reading } from '@/domain/records';
 import { createPdfRequest, type PdfContent } from '@/features/readingList/pdf/createPdfRequest';
 
 import { buildReading } from '../../../dev/sampleData/recordBuilders';
-import { book, buildTitledBook, child, toInstant } from './buildShelfRecords';
+import { book, buildTitledBook, child, toInstant } from '../../fixtures/shelfRecords';
 
 const MARKUP = '<b>Tom & "Jo"</b>';
 const ESCAPED_MARKUP = '&lt;b&gt;Tom &amp; &quot;Jo&quot;&lt;/b&gt;';

@@ -6,8 +6,8 @@ import { listReadingRows } from '@/domain/readingList';
 import { getShelfTotal } from '@/domain/totals';
 
 import { buildExternalCount, buildReading } from '../../../dev/sampleData/recordBuilders';
+import { buildLibrary, buildTitledBook, shelf } from '../../fixtures/shelfRecords';
 import { setTimeZone } from '../../setup/setTimeZone';
-import { buildLibrary, buildTitledBook, shelf } from './buildShelfRecords';
 
 // The model compares dates that Intl formats for a named zone. The app compares instants that it
 // computes with Date in the process's zone, so the two share no date arithmetic.

@@ -8,7 +8,7 @@ import {
   buildReadings,
   buildTitledBook,
   shelf,
-} from './buildShelfRecords';
+} from '../../fixtures/shelfRecords';
 
 const NOW = '2026-06-15T19:30';
 

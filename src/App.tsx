@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { PhotoBackgroundTasks } from '@/features/photos/PhotoBackgroundTasks';
 import { SyncProvider } from '@/features/sharing/SyncProvider';
 import { AppThemeProvider } from '@/features/shell/AppThemeProvider';
 import { ErrorBoundary } from '@/features/shell/ErrorBoundary';
@@ -42,6 +43,7 @@ export function App({ services, platform }: AppProps): ReactElement {
               <QueryClientProvider client={queryClient}>
                 <AppThemeProvider systemScheme={systemScheme} platform={platform}>
                   <SyncProvider>
+                    <PhotoBackgroundTasks />
                     <ErrorBoundary>
                       <RootNavigator opensRestore={startup.opensRestore} />
                     </ErrorBoundary>

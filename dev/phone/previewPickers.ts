@@ -4,8 +4,8 @@ import type { PhotoPicker } from '@/services/PhotoPicker';
 import { usePreviewSettings } from '../previewSettings';
 import { createPickedDocument } from '../standIns/createPickedDocument';
 
-const MAX_PHOTO_EDGE = 600;
-const JPEG_QUALITY = 0.7;
+const MAX_PHOTO_EDGE = 560;
+const JPEG_QUALITY = 0.6;
 
 export const previewDocumentPicker: DocumentPicker = {
   async pickDocument(format) {

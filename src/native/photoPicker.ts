@@ -1,6 +1,7 @@
 import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker';
 import { Images } from 'react-native-nitro-image';
 
+import { isJpeg } from '@/domain/photos';
 import type { PhotoPicker } from '@/services/PhotoPicker';
 
 import { requestCameraPermission } from './cameraPermission';
@@ -17,10 +18,6 @@ const PICKER_OPTIONS: OptionsCommon = {
   maxHeight: MAX_SIDE_PIXELS,
   quality: JPEG_QUALITY,
 };
-
-function isJpeg(bytes: Uint8Array): boolean {
-  return bytes[0] === 0xff && bytes[1] === 0xd8;
-}
 
 async function convertToJpeg(path: string): Promise<Uint8Array> {
   const image = await Images.loadFromFileAsync(path);

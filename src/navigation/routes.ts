@@ -20,7 +20,9 @@ type CoreRouteParams = {
   Home: NavigatorScreenParams<TabRouteParams> | undefined;
   AddBook: { method?: AddBookMethod; list?: BookList } | undefined;
   ManualBook: {
-    details: Partial<Pick<Book, 'isbn' | 'title' | 'author' | 'publisher' | 'coverUrl'>>;
+    details: Partial<
+      Pick<Book, 'isbn' | 'title' | 'author' | 'publisher' | 'coverUrl' | 'coverPhotoId'>
+    >;
     list?: BookList;
   };
   BookDetail: { bookId: string };

@@ -1,16 +1,21 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { BookCover } from '@/features/books/BookCover';
 import { formatCredits } from '@/features/books/formatCredits';
+import { CoverPhotoButton } from '@/features/photos/CoverPhotoButton';
+import { CoverPhotoNotice } from '@/features/photos/CoverPhotoNotice';
+import { EditableCover } from '@/features/photos/EditableCover';
+import { useCoverPhotoPicker } from '@/features/photos/useCoverPhotoPicker';
 import { spacing } from '@/theme/tokens';
 
 import { BookOptionsFields } from './BookOptionsFields';
 import type { FoundBook } from './useBookSelection';
+import type { BookOptionValues } from './useDefaultBookOptions';
 
 interface FoundBookCardProps {
   book: FoundBook;
@@ -19,10 +24,19 @@ interface FoundBookCardProps {
 
 export function FoundBookCard({ book, onDismiss }: FoundBookCardProps): ReactElement {
   const credits = formatCredits(book);
+  const { setValue } = useFormContext<BookOptionValues>();
+  const initialPhotoId = book.coverPhotoId ?? null;
+  const photoPicker = useCoverPhotoPicker(initialPhotoId);
+
+  // The form keeps its other choices from one book to the next.
+  useLayoutEffect(() => setValue('coverPhotoId', initialPhotoId), [setValue, initialPhotoId]);
+
   return (
     <Card>
       <View style={styles.identity}>
-        <BookCover book={book} size={60} />
+        <CoverPhotoButton picker={photoPicker}>
+          <EditableCover book={book} photoId={photoPicker.photoId} size={60} />
+        </CoverPhotoButton>
         <View aria-live="polite" style={styles.text}>
           <Text role="heading" variant="rowTitle" numberOfLines={3}>
             {book.title}
@@ -35,6 +49,7 @@ export function FoundBookCard({ book, onDismiss }: FoundBookCardProps): ReactEle
         </View>
         <IconButton icon={X} label="Not this book" variant="plain" onPress={onDismiss} />
       </View>
+      <CoverPhotoNotice picker={photoPicker} />
       <BookOptionsFields />
     </Card>
   );

@@ -54,8 +54,7 @@ export function AddBookScreen({ route, navigation }: ScreenProps<'AddBook'>): Re
   function saveFoundBook(mode: SaveMode): void {
     if (!foundBook) return;
     submitForm(async (options) => {
-      const coverPhotoId = options.coverPhotoId ?? foundBook.coverPhotoId ?? null;
-      const savedList = await saveNewBook({ ...foundBook, ...options, coverPhotoId }, mode);
+      const savedList = await saveNewBook({ ...foundBook, ...options }, mode);
       if (mode !== 'addAnother') return returnToList(savedList);
       clearSelection();
       form.reset({ ...form.getValues(), note: '', coverPhotoId: null });
@@ -108,7 +107,13 @@ export function AddBookScreen({ route, navigation }: ScreenProps<'AddBook'>): Re
         )}
         <ManualEntryButtons
           onIsbn={selectIsbn}
-          onEnterManually={() => enterManually(foundBook ?? typedDetails)}
+          onEnterManually={() =>
+            enterManually(
+              foundBook
+                ? { ...foundBook, coverPhotoId: form.getValues('coverPhotoId') }
+                : typedDetails,
+            )
+          }
         />
         {isSearching && (
           <KeywordResults
@@ -117,7 +122,9 @@ export function AddBookScreen({ route, navigation }: ScreenProps<'AddBook'>): Re
             onEnterManually={() => enterManually(typedDetails)}
           />
         )}
-        {foundBook && <FoundBookCard book={foundBook} onDismiss={clearSelection} />}
+        {foundBook && (
+          <FoundBookCard key={foundBook.isbn} book={foundBook} onDismiss={clearSelection} />
+        )}
         {selection && selection.status !== 'found' && (
           <LookupStatus
             status={selection.status}

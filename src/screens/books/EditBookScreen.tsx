@@ -16,6 +16,7 @@ import { SourceNoteField } from '@/features/books/SourceNoteField';
 import { toDetailsFormValues } from '@/features/books/toDetailsFormValues';
 import { useDiscardGuard } from '@/features/forms/useDiscardGuard';
 import { useFormSubmission } from '@/features/forms/useFormSubmission';
+import { CoverPhotoField } from '@/features/photos/CoverPhotoField';
 import { MissingRecordScreen } from '@/features/shell/MissingRecordScreen';
 import { TagsField } from '@/features/tags/TagsField';
 import type { ScreenProps } from '@/navigation/routes';
@@ -57,6 +58,7 @@ function EditBookForm({ book }: { book: Book }): ReactElement {
         onBack={navigation.goBack}
         footer={<Button label="Save changes" onPress={() => submitForm(saveBook)} />}
       >
+        <CoverPhotoField book={book} />
         <BookDetailsFields />
         <SourceNoteField />
         <Section title="Tags">

@@ -14,6 +14,7 @@ import { BookDetailsFields } from '@/features/books/BookDetailsFields';
 import { toDetailsFormValues } from '@/features/books/toDetailsFormValues';
 import { useDiscardGuard } from '@/features/forms/useDiscardGuard';
 import { useFormSubmission } from '@/features/forms/useFormSubmission';
+import { CoverPhotoField } from '@/features/photos/CoverPhotoField';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ManualBookScreen({ route, navigation }: ScreenProps<'ManualBook'>): ReactElement {
@@ -21,7 +22,11 @@ export function ManualBookScreen({ route, navigation }: ScreenProps<'ManualBook'
   const defaultOptions = useDefaultBookOptions(list);
   const form = useForm({
     resolver: zodResolver(manualBookFormSchema),
-    defaultValues: { ...defaultOptions, ...toDetailsFormValues(details) },
+    defaultValues: {
+      ...defaultOptions,
+      ...toDetailsFormValues(details),
+      coverPhotoId: details.coverPhotoId ?? null,
+    },
   });
   const { submitForm, unlockForm } = useFormSubmission(form);
   const { discardDialog, allowLeaving } = useDiscardGuard(form.formState.isDirty);
@@ -55,6 +60,7 @@ export function ManualBookScreen({ route, navigation }: ScreenProps<'ManualBook'
           />
         }
       >
+        <CoverPhotoField book={null} />
         <BookDetailsFields />
         <BookOptionsFields />
         {discardDialog}

@@ -10,6 +10,7 @@ import { type BookFilter, filterBooks } from '@/domain/bookSearch';
 import type { Shelf, SortMode } from '@/domain/records';
 import { isSameTag, summarizeTags } from '@/domain/tags';
 import { ChildSwitcher } from '@/features/children/ChildSwitcher';
+import { PhotoLimitBanner } from '@/features/photos/PhotoLimitBanner';
 import { BookCollection } from '@/features/shelf/BookCollection';
 import { EmptyShelf } from '@/features/shelf/EmptyShelf';
 import { ShelfFilters } from '@/features/shelf/ShelfFilters';
@@ -92,6 +93,7 @@ function ShelfContent({ shelf }: { shelf: Shelf }): ReactElement {
         header={
           <>
             {title}
+            <PhotoLimitBanner />
             <ShelfFilters
               filter={{ query, tag }}
               tags={tags}

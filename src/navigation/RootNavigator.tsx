@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { SheetProvider } from '@/components/sheet/SheetProvider';
 import { ToastProvider } from '@/components/toast/ToastProvider';
+import { BackupProvider } from '@/features/backup/BackupProvider';
 import { Celebrations } from '@/features/goals/Celebrations';
 import { ReadingSheetProvider } from '@/features/readings/ReadingSheetProvider';
 import { SaveFailureNotice } from '@/features/shell/SaveFailureNotice';
@@ -11,6 +12,7 @@ import { FirstLaunchScreen } from '@/screens/startup/FirstLaunchScreen';
 import { useHasChild } from '@/state/hooks';
 import { useNavigationTheme } from '@/theme/useNavigationTheme';
 
+import { renderBackupScreens } from './backupScreens';
 import { renderLibraryScreens } from './libraryScreens';
 import { MainTabs } from './MainTabs';
 import { renderProgressScreens } from './progressScreens';
@@ -34,18 +36,21 @@ export function RootNavigator({ opensRestore }: { opensRestore: boolean }): Reac
       initialState={opensRestore ? RESTORE_STATE : undefined}
     >
       <ToastProvider>
-        <SheetProvider>
-          <ReadingSheetProvider>
-            <SaveFailureNotice>
-              <Stack.Navigator screenOptions={{ headerShown: false }}>
-                <Stack.Screen name="Home" component={HomeScreen} />
-                {hasChild && renderLibraryScreens()}
-                {hasChild && renderProgressScreens()}
-                {renderSharingScreens()}
-              </Stack.Navigator>
-            </SaveFailureNotice>
-          </ReadingSheetProvider>
-        </SheetProvider>
+        <BackupProvider>
+          <SheetProvider>
+            <ReadingSheetProvider>
+              <SaveFailureNotice>
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
+                  <Stack.Screen name="Home" component={HomeScreen} />
+                  {hasChild && renderLibraryScreens()}
+                  {hasChild && renderProgressScreens()}
+                  {renderSharingScreens()}
+                  {renderBackupScreens()}
+                </Stack.Navigator>
+              </SaveFailureNotice>
+            </ReadingSheetProvider>
+          </SheetProvider>
+        </BackupProvider>
         <Celebrations />
       </ToastProvider>
     </NavigationContainer>

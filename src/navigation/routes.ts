@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Book, BookList } from '@/domain/records';
 import type { AddBookMethod } from '@/state/preferences';
 
+import type { BackupRouteParams } from './backupScreens';
 import type { ProgressRouteParams } from './progressScreens';
 import type { SharingRouteParams } from './sharingScreens';
 
@@ -36,7 +37,10 @@ type CoreRouteParams = {
   About: undefined;
 };
 
-export type RootRouteParams = CoreRouteParams & ProgressRouteParams & SharingRouteParams;
+export type RootRouteParams = CoreRouteParams &
+  BackupRouteParams &
+  ProgressRouteParams &
+  SharingRouteParams;
 
 export type ScreenProps<Name extends keyof RootRouteParams> = NativeStackScreenProps<
   RootRouteParams,

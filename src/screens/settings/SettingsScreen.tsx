@@ -12,6 +12,7 @@ import { SettingsRow } from '@/components/SettingsRow';
 import { TabScreen } from '@/components/TabScreen';
 import { formatList } from '@/domain/formatCount';
 import { listChildShelves } from '@/domain/library/queries';
+import { BackupSettingsRow } from '@/features/backup/BackupSettingsRow';
 import { ChildSwitcher } from '@/features/children/ChildSwitcher';
 import { AppearanceRow } from '@/features/settings/AppearanceRow';
 import { useEditableChildShelves, useLibrary } from '@/state/hooks';
@@ -49,6 +50,9 @@ export function SettingsScreen(): ReactElement {
               onPress={() => navigation.navigate('RecentlyDeleted')}
             />
           )}
+        </ListGroup>
+        <ListGroup title="Your records">
+          <BackupSettingsRow />
         </ListGroup>
         <ListGroup title="App">
           <AppearanceRow />

@@ -9,6 +9,7 @@ import { TabScreen } from '@/components/TabScreen';
 import { type BookFilter, filterBooks } from '@/domain/bookSearch';
 import type { Shelf, SortMode } from '@/domain/records';
 import { isSameTag, summarizeTags } from '@/domain/tags';
+import { BackupNotice } from '@/features/backup/BackupNotice';
 import { ChildSwitcher } from '@/features/children/ChildSwitcher';
 import { PhotoLimitBanner } from '@/features/photos/PhotoLimitBanner';
 import { BookCollection } from '@/features/shelf/BookCollection';
@@ -64,7 +65,12 @@ function ShelfContent({ shelf }: { shelf: Shelf }): ReactElement {
       ? { label: 'Add a book', onPress: () => navigation.navigate('AddBook') }
       : undefined,
   };
-  const title = <ShelfTitle shelfId={shelf.id} />;
+  const title = (
+    <>
+      <ShelfTitle shelfId={shelf.id} />
+      <BackupNotice />
+    </>
+  );
 
   if (!firstBook) {
     return (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,7 @@ import { spacing } from '@/theme/tokens';
 
 export function FirstLaunchScreen(): ReactElement {
   const { store } = useApp();
+  const navigation = useNavigation();
   const form = useChildForm();
   const name = useWatch({ control: form.control, name: 'name' }).trim();
   const { submitForm } = useFormSubmission(form);
@@ -31,6 +33,12 @@ export function FirstLaunchScreen(): ReactElement {
           <Button
             label={name === '' ? 'Start a shelf' : `Start ${name}’s shelf`}
             onPress={() => submitForm(startShelf)}
+          />
+          <Button
+            label="Restore my records"
+            variant="plain"
+            size="small"
+            onPress={() => navigation.navigate('Restore')}
           />
         </>
       }

@@ -1,0 +1,10 @@
+import { useReportCacheCleanup } from '@/features/reports/useReportCacheCleanup';
+
+import { usePurchaseDelivery } from './usePurchaseDelivery';
+
+/** A component of its own, so that the hooks' updates do not render the navigator again. */
+export function PremiumBackgroundTasks(): null {
+  usePurchaseDelivery();
+  useReportCacheCleanup();
+  return null;
+}

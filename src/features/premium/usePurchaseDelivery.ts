@@ -1,0 +1,53 @@
+import { type QueryKey, useQuery } from '@tanstack/react-query';
+
+import { useAccount } from '@/features/sharing/syncHooks';
+import { useApp } from '@/state/AppContext';
+import { useIsOnline } from '@/state/hooks';
+
+import { deliverPurchase, type DeliveryStatus } from './deliverPurchase';
+
+export const DELIVERY_QUERY_KEY: QueryKey = ['purchaseDelivery'];
+
+const RETRY_INTERVAL_MS = 60_000;
+const AWAITED_PURCHASE_INTERVAL_MS = 10_000;
+
+type StatusesByToken = Map<string, DeliveryStatus>;
+
+interface DeliveryState {
+  isHeldByOtherAccount: boolean;
+}
+
+/**
+ * Sends the store account's purchases to the server at launch, on foreground and on reconnect.
+ * The store keeps every purchase, so one that was interrupted needs no queue on the phone.
+ */
+export function usePurchaseDelivery(isAwaitingPurchase = false): DeliveryState {
+  const { services, httpClient, store } = useApp();
+  const userId = useAccount()?.userId;
+  const isOnline = useIsOnline();
+
+  const { data: statuses } = useQuery({
+    queryKey: [...DELIVERY_QUERY_KEY, userId],
+    queryFn: async ({ client: queryClient, queryKey }): Promise<StatusesByToken> => {
+      const previous = queryClient.getQueryData<StatusesByToken>(queryKey);
+      // A phone without a store, such as one without Google Play, has nothing to deliver.
+      const proofs = await services.billing.getCurrentPurchases().catch(() => []);
+      const next: StatusesByToken = new Map();
+      for (const proof of proofs) {
+        const status =
+          previous?.get(proof.token) === 'active'
+            ? 'active'
+            : await deliverPurchase({ httpClient, store, queryClient }, proof, false);
+        next.set(proof.token, status);
+      }
+      return next;
+    },
+    enabled: userId !== undefined && isOnline,
+    refetchInterval: (query) => {
+      if (isAwaitingPurchase) return AWAITED_PURCHASE_INTERVAL_MS;
+      return query.state.status === 'error' && RETRY_INTERVAL_MS;
+    },
+  });
+
+  return { isHeldByOtherAccount: [...(statuses?.values() ?? [])].includes('heldByOtherAccount') };
+}

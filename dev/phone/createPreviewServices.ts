@@ -4,6 +4,7 @@ import type { Services } from '@/services/Services';
 
 import { version } from '../../app.json';
 import { createFakeBilling, type FakeBilling } from '../billing/createFakeBilling';
+import { usePreviewStoreAccount } from '../billing/usePreviewStoreAccount';
 import { createShareSheet } from '../dialogs/createShareSheet';
 import { openSystemBrowser } from '../dialogs/openSystemBrowser';
 import { PreviewDatePicker } from '../dialogs/PreviewDatePicker';
@@ -64,7 +65,7 @@ export function createPreviewServices(
     documentPicker: previewDocumentPicker,
     pdfExporter: createPdfExporter(fileStore),
     shareSheet: createShareSheet(fileStore),
-    billing: createFakeBilling(),
+    billing: createFakeBilling(usePreviewStoreAccount),
   };
   return { ...services, backupStore: createDriveBackupStore(services) };
 }

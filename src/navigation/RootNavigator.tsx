@@ -5,6 +5,7 @@ import { SheetProvider } from '@/components/sheet/SheetProvider';
 import { ToastProvider } from '@/components/toast/ToastProvider';
 import { BackupProvider } from '@/features/backup/BackupProvider';
 import { Celebrations } from '@/features/goals/Celebrations';
+import { PremiumBackgroundTasks } from '@/features/premium/PremiumBackgroundTasks';
 import { ReadingSheetProvider } from '@/features/readings/ReadingSheetProvider';
 import { SaveFailureNotice } from '@/features/shell/SaveFailureNotice';
 import { useClockRefresh } from '@/features/shell/useClockRefresh';
@@ -17,6 +18,7 @@ import { renderLibraryScreens } from './libraryScreens';
 import { MainTabs } from './MainTabs';
 import { renderProgressScreens } from './progressScreens';
 import { renderSharingScreens } from './sharingScreens';
+import { renderPremiumScreens } from './premiumScreens';
 import { Stack } from './Stack';
 
 const RESTORE_STATE = { routes: [{ name: 'Home' }, { name: 'Restore' }] };
@@ -35,6 +37,7 @@ export function RootNavigator({ opensRestore }: { opensRestore: boolean }): Reac
       theme={navigationTheme}
       initialState={opensRestore ? RESTORE_STATE : undefined}
     >
+      <PremiumBackgroundTasks />
       <ToastProvider>
         <BackupProvider>
           <SheetProvider>
@@ -44,6 +47,7 @@ export function RootNavigator({ opensRestore }: { opensRestore: boolean }): Reac
                   <Stack.Screen name="Home" component={HomeScreen} />
                   {hasChild && renderLibraryScreens()}
                   {hasChild && renderProgressScreens()}
+                  {hasChild && renderPremiumScreens()}
                   {renderSharingScreens()}
                   {renderBackupScreens()}
                 </Stack.Navigator>

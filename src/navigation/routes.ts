@@ -8,6 +8,8 @@ import type { BackupRouteParams } from './backupScreens';
 import type { ProgressRouteParams } from './progressScreens';
 import type { SharingRouteParams } from './sharingScreens';
 
+import type { PremiumRouteParams } from './premiumScreens';
+
 export type TabRouteParams = {
   Shelf: undefined;
   WantToRead: undefined;
@@ -39,6 +41,7 @@ type CoreRouteParams = {
 
 export type RootRouteParams = CoreRouteParams &
   BackupRouteParams &
+  PremiumRouteParams &
   ProgressRouteParams &
   SharingRouteParams;
 

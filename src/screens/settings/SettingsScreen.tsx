@@ -14,6 +14,7 @@ import { formatList } from '@/domain/formatCount';
 import { listChildShelves } from '@/domain/library/queries';
 import { BackupSettingsRow } from '@/features/backup/BackupSettingsRow';
 import { ChildSwitcher } from '@/features/children/ChildSwitcher';
+import { PremiumSettingsGroup } from '@/features/premium/PremiumSettingsGroup';
 import { AppearanceRow } from '@/features/settings/AppearanceRow';
 import { useEditableChildShelves, useLibrary } from '@/state/hooks';
 import { spacing } from '@/theme/tokens';
@@ -54,6 +55,7 @@ export function SettingsScreen(): ReactElement {
         <ListGroup title="Your records">
           <BackupSettingsRow />
         </ListGroup>
+        <PremiumSettingsGroup />
         <ListGroup title="App">
           <AppearanceRow />
           <SettingsRow icon={Info} label="About" onPress={() => navigation.navigate('About')} />

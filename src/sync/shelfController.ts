@@ -38,7 +38,9 @@ export interface ControllerDependencies
 }
 
 /** Resolves once the phone has everything that the server holds. */
-export async function requireSync({ syncNow }: ControllerDependencies): Promise<void> {
+export async function requireSync({
+  syncNow,
+}: Pick<ControllerDependencies, 'syncNow'>): Promise<void> {
   let result = await syncNow();
   while (result.outcome === 'interrupted') result = await syncNow();
   if (result.outcome === 'failed') throw result.error;

@@ -90,7 +90,9 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
       }
     }
     if (shelfError) throw shelfError;
-    for (const { shelfId } of summaries) await memberNames.refreshIfStale(shelfId, signal);
+    for (const shelfId of listSyncedShelfIds(store.getState())) {
+      await memberNames.refreshIfStale(shelfId, signal);
+    }
   }
 
   async function syncAccount(signal: AbortSignal): Promise<'synced' | 'signedOut'> {

@@ -45,6 +45,7 @@ const summarySchema: z.ZodType<Schemas['BackupSummary']> = z.object({
   childCount: z.number(),
   bookCount: z.number(),
   readingCount: z.number(),
+  readingTotal: z.number(),
 });
 const listSchema: z.ZodType<Schemas['BackupList']> = z.object({ backups: z.array(summarySchema) });
 const missingPhotosSchema: z.ZodType<Schemas['MissingBackupPhotos']> = z.object({

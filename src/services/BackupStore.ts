@@ -1,7 +1,7 @@
-import type { RecordCounts } from '@/domain/commands/applyChanges';
+import type { BackupCounts } from '@/domain/backup/backupCounts';
 import type { Instant } from '@/domain/records';
 
-export interface BackupSummary extends RecordCounts {
+export interface BackupSummary extends BackupCounts {
   id: string;
   createdAt: Instant;
   byteCount: number;
@@ -41,7 +41,7 @@ export interface BackupStore {
   /** Forgets this phone's access, also when offline. The files stay in Drive. */
   disconnect(): Promise<void>;
 
-  upload(text: string, counts: RecordCounts, onProgress: ProgressListener): Promise<BackupSummary>;
+  upload(text: string, counts: BackupCounts, onProgress: ProgressListener): Promise<BackupSummary>;
   download(backup: BackupSummary, onProgress: ProgressListener): Promise<string>;
   /** The time of the newest backup from any phone, or null if there is none. */
   lastBackupAt(): Promise<Instant | null>;

@@ -90,7 +90,7 @@ test('restoring from Drive', async ({ openPhone }) => {
   await openBackupScreen(page);
   await connectDrive(page, googleAccount);
   await pressButton(page, 'Back up now');
-  await captureAfterText(page, 'has much more', 'nearly-empty-warning');
+  await captureAfterText(page, 'Your last backup has more', 'nearly-empty-warning');
   await pressButton(page, 'Back up anyway');
   await page.getByText('Backed up to Google Drive').waitFor();
 

@@ -4,12 +4,13 @@ import { createTextSchema } from '../http/textSchema.js';
 
 const MAX_PHOTO_COUNT = 20_000;
 
-const countParameterSchema = z.coerce.number().int().min(0).max(1_000_000_000);
+const countParameterSchema = z.coerce.number().int().min(0);
 
 export const backupCountsSchema = z.object({
   childCount: countParameterSchema,
   bookCount: countParameterSchema,
   readingCount: countParameterSchema,
+  readingTotal: countParameterSchema,
 });
 
 export type BackupCounts = z.infer<typeof backupCountsSchema>;
@@ -22,6 +23,7 @@ export const backupSummarySchema = z
     childCount: z.int(),
     bookCount: z.int(),
     readingCount: z.int(),
+    readingTotal: z.int().meta({ description: 'readingCount plus the external counts' }),
   })
   .meta({ id: 'BackupSummary' });
 

@@ -9,6 +9,7 @@ const countPropertiesSchema = z.object({
   childCount: z.coerce.number(),
   bookCount: z.coerce.number(),
   readingCount: z.coerce.number(),
+  readingTotal: z.coerce.number(),
 });
 
 function toBackupSummary(file: DriveFile): BackupSummary {
@@ -38,6 +39,7 @@ export async function createBackup(
       childCount: String(counts.childCount),
       bookCount: String(counts.bookCount),
       readingCount: String(counts.readingCount),
+      readingTotal: String(counts.readingTotal),
     },
     content,
   });

@@ -87,7 +87,7 @@ export async function connectPhone(app: BackupTestApp, account = app.createGoogl
     app.request[method](path).auth(token, { type: 'bearer' });
   const sendBackup = (text = '{}', readingCount = 10) =>
     sendRequest('post', '/backup/files')
-      .query({ childCount: 1, bookCount: 2, readingCount })
+      .query({ childCount: 1, bookCount: 2, readingCount, readingTotal: 1000 })
       .type('application/octet-stream')
       .send(Buffer.from(text));
 

@@ -22,7 +22,8 @@ async function listReadingCounts(phone: ConnectedPhone): Promise<number[]> {
 
 /** Sends the first byte of an upload and leaves the request open. */
 function startUpload(phone: ConnectedPhone, headers: Record<string, number>): ClientRequest {
-  const upload = request(`${app.url}/backup/files?childCount=1&bookCount=1&readingCount=1`, {
+  const query = 'childCount=1&bookCount=1&readingCount=1&readingTotal=1';
+  const upload = request(`${app.url}/backup/files?${query}`, {
     method: 'POST',
     headers: { Authorization: `Bearer ${phone.token}`, ...headers },
   });
@@ -52,7 +53,7 @@ test('the list gives the counts and size of each backup', async () => {
   await phone.uploadBackup('{"a":1}', 42);
 
   expect(await phone.listBackups()).toMatchObject([
-    { childCount: 1, bookCount: 2, readingCount: 42, byteCount: 7 },
+    { childCount: 1, bookCount: 2, readingCount: 42, readingTotal: 1000, byteCount: 7 },
   ]);
 });
 

@@ -1,4 +1,3 @@
-import type { RecordCounts } from '../commands/applyChanges';
 import { type Library, listRecords } from '../library/library';
 import { RECORD_TYPES } from '../records';
 
@@ -15,11 +14,6 @@ export function getLibraryFingerprint(library: Library): string {
     }
   }
   return `${recordCount}:${timeSum}`;
-}
-
-/** Whether a backup has more than twice the books and readings of the phone, as after a reinstall. */
-export function isMuchLarger(backup: RecordCounts, phone: RecordCounts): boolean {
-  return backup.bookCount + backup.readingCount > 2 * (phone.bookCount + phone.readingCount);
 }
 
 /** The ids of the cover photos that the library's books use, deleted books included. */

@@ -44,7 +44,7 @@ export function BackupNotice(): ReactElement | null {
       <Banner
         tone="warning"
         title="Automatic backup isn’t working"
-        message="Your newest readings aren’t in Google Drive yet."
+        message="New readings aren’t reaching Google Drive."
         action={{ label: 'See why', onPress: () => navigation.navigate('Backup') }}
         onDismiss={dismissFailure}
       />

@@ -8,10 +8,10 @@ import {
 } from 'react';
 import { useStore } from 'zustand';
 
+import { useAccount, useSync } from '@/features/sharing/syncHooks';
 import { useIsForeground } from '@/features/shell/useIsForeground';
 import { useApp } from '@/state/AppContext';
 import { useIsOnline } from '@/state/hooks';
-import { useAccount, useSync } from '@/features/sharing/syncHooks';
 
 import {
   type BackupController,
@@ -28,12 +28,13 @@ export function BackupProvider({ children }: { children: ReactNode }): ReactElem
   const sync = useSync();
   const [controller] = useState(() => createBackupController({ ...app, sync }));
   const recoveryCodeSavedAt = useAccount()?.recoveryCodeSavedAt;
+  const connectionCount = useStore(controller.state, (state) => state.connectionCount);
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
   useConsentLinks(controller);
   useEffect(() => {
     if (isForeground) void controller.runDueTasks({ isOnline });
-  }, [controller, isForeground, isOnline, recoveryCodeSavedAt]);
+  }, [controller, isForeground, isOnline, connectionCount, recoveryCodeSavedAt]);
   return <BackupContext value={controller}>{children}</BackupContext>;
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import type { RecordCounts } from '@/domain/commands/applyChanges';
+import type { BackupCounts } from '@/domain/backup/backupCounts';
 import type { Instant } from '@/domain/records';
 import { useApp } from '@/state/AppContext';
 import { useToday } from '@/state/hooks';
@@ -12,7 +12,7 @@ import { formatCounts } from './formatCounts';
 
 interface BackupRowProps {
   icon: LucideIcon;
-  backup: RecordCounts & { createdAt: Instant };
+  backup: BackupCounts & { createdAt: Instant };
   onPress: () => void;
 }
 

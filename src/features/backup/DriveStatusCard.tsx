@@ -67,7 +67,7 @@ export function DriveStatusCard({ status, isLoading }: DriveStatusCardProps): Re
             <Text variant="heading">{lastBackupText}</Text>
           )}
         </View>
-        {isUpToDate && <Badge label="Up to date" icon={Check} />}
+        {isUpToDate && !transfer && <Badge label="Up to date" icon={Check} />}
       </View>
       {transfer ? (
         <TransferProgress label={STEP_LABELS[transfer.step]} fraction={transfer.fraction} />

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -27,12 +27,21 @@ export function RestoreSheet({ source, onClose }: RestoreSheetProps): ReactEleme
   const { store, dateFormatter } = useApp();
   const today = useToday();
   const restore = useRestore(onClose);
+  const isStartedRef = useRef(false);
   const [isMerging, setIsMerging] = useState(false);
   // Computed once, so that the phone's counts do not change while the restore finishes.
   const [description] = useState(() => describeRestore(store.getState(), source.backup));
   const { childNames, backupCounts, phoneCounts, isRemovingRecords, hasSharedShelves } =
     description;
   const isReplacing = isRemovingRecords && !isMerging;
+
+  function startRestore(): void {
+    // A second tap can arrive before the button is disabled, and would make Undo restore the backup.
+    if (isStartedRef.current) return;
+    isStartedRef.current = true;
+    const mode = isMerging ? 'merge' : 'replace';
+    restore.mutate({ source, mode }, { onError: () => (isStartedRef.current = false) });
+  }
 
   return (
     <Sheet
@@ -44,7 +53,7 @@ export function RestoreSheet({ source, onClose }: RestoreSheetProps): ReactEleme
           label={isReplacing ? 'Replace my records' : 'Restore records'}
           variant={isReplacing ? 'danger' : 'primary'}
           isLoading={restore.isPending}
-          onPress={() => restore.mutate({ source, mode: isMerging ? 'merge' : 'replace' })}
+          onPress={startRestore}
         />
       }
     >

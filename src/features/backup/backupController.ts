@@ -41,7 +41,7 @@ export interface BackupController {
   backUp(options: { shouldConfirmShrinking: boolean }): Promise<BackupOutcome>;
   restore(source: RestoreSource, mode: RestoreMode): Promise<RestoreOutcome>;
   downloadPendingPhotos(): Promise<void>;
-  /** Call it when the app opens or comes back online, and when the recovery code changes. */
+  /** Call it when the app opens or comes back online, and after a new connection or recovery code. */
   runDueTasks(options: { isOnline: boolean }): Promise<void>;
 }
 
@@ -93,10 +93,15 @@ export function createBackupController(app: RestoreDependencies): BackupControll
   return {
     state,
     downloadPendingPhotos,
-    startConnection: (routeName) => runConnectionStep(() => openConsentPage(app, routeName)),
+    async startConnection(routeName) {
+      // A second flow would replace the code verifier of the first.
+      if (state.getState().isConnecting) return;
+      await runConnectionStep(() => openConsentPage(app, routeName));
+    },
     finishConnection: (result) =>
       runConnectionStep(async () => {
-        await finishConsent(app, result);
+        // Queued, so that a running backup neither changes Drives nor reports a stale failure.
+        await enqueueDriveTask(() => finishConsent(app, result));
         state.setState(({ connectionCount }) => ({ connectionCount: connectionCount + 1 }));
       }),
     clearConnectionFailure: () => state.setState({ connectionFailure: null }),

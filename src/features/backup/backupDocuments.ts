@@ -1,4 +1,4 @@
-import type { RecordCounts } from '@/domain/commands/applyChanges';
+import type { BackupCounts } from '@/domain/backup/backupCounts';
 import type { Instant } from '@/domain/records';
 import type { LibraryStore } from '@/state/libraryStore';
 import type { StoredDocument } from '@/storage/snapshot';
@@ -59,7 +59,7 @@ export const consentRouteDocument: StoredDocument<ConsentRouteName | null> = {
 };
 
 /** The phone's records as they were just before a restore. */
-export interface UndoPoint extends RecordCounts {
+export interface UndoPoint extends BackupCounts {
   id: string;
   createdAt: Instant;
 }

@@ -1,5 +1,5 @@
+import { type BackupCounts, getBackupCounts } from '@/domain/backup/backupCounts';
 import { hasRecordsOutsideBackup } from '@/domain/backup/restoreLibrary';
-import { countVisibleRecords, type RecordCounts } from '@/domain/commands/applyChanges';
 import { listChildShelves } from '@/domain/library/queries';
 import type { Snapshot } from '@/storage/snapshot';
 
@@ -7,9 +7,9 @@ import { type Backup, listSyncedShelfIds } from './backupSnapshot';
 
 export interface RestoreDescription {
   childNames: string[];
-  backupCounts: RecordCounts;
+  backupCounts: BackupCounts;
   /** Null on a phone without a child. */
-  phoneCounts: RecordCounts | null;
+  phoneCounts: BackupCounts | null;
   /** Whether replacing would remove a child, book or reading from the phone. */
   isRemovingRecords: boolean;
   hasSharedShelves: boolean;
@@ -21,10 +21,10 @@ export function describeRestore(snapshot: Snapshot, backup: Backup): RestoreDesc
   const replacedShelfIds = listChildShelves(snapshot.library)
     .map(({ shelf }) => shelf.id)
     .filter((shelfId) => !syncedShelfIds.includes(shelfId));
-  const phoneCounts = countVisibleRecords(snapshot.library);
+  const phoneCounts = getBackupCounts(snapshot.library);
   return {
     childNames: listChildShelves(backup.library).map(({ child }) => child.name),
-    backupCounts: countVisibleRecords(backup.library),
+    backupCounts: getBackupCounts(backup.library),
     phoneCounts: phoneCounts.childCount === 0 ? null : phoneCounts,
     isRemovingRecords: replacedShelfIds.some((shelfId) =>
       hasRecordsOutsideBackup(snapshot.library, backup.library, shelfId),

@@ -1,9 +1,8 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { isMuchLarger } from '@/domain/backup/backupRules';
+import { getBackupCounts, isMuchLarger } from '@/domain/backup/backupCounts';
 import { parseBackup } from '@/domain/backup/parseBackup';
-import { countVisibleRecords } from '@/domain/commands/applyChanges';
 import type { BackupSummary } from '@/services/BackupStore';
 import type { AppDependencies } from '@/state/AppContext';
 import { accountDocument } from '@/state/sharingDocuments';
@@ -51,7 +50,7 @@ function uploadRecords(
   const text = exportBackup(snapshot, services.getNow());
   // A file that a restore would refuse must not displace a valid backup.
   parseBackup(text);
-  return services.backupStore.upload(text, countVisibleRecords(snapshot.library), (fraction) =>
+  return services.backupStore.upload(text, getBackupCounts(snapshot.library), (fraction) =>
     onProgress('uploadingRecords', fraction),
   );
 }
@@ -64,7 +63,7 @@ async function runBackup(
   onProgress('uploadingRecords', 0);
   const [newestBackup] = await services.backupStore.listBackups();
   const snapshot = store.getState();
-  const counts = countVisibleRecords(snapshot.library);
+  const counts = getBackupCounts(snapshot.library);
   if (shouldConfirmShrinking && newestBackup && isMuchLarger(newestBackup, counts)) {
     return { status: 'needsConfirmation', largerBackup: newestBackup };
   }

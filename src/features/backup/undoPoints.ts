@@ -1,8 +1,8 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { v4 as createUuid } from 'uuid';
 
+import { getBackupCounts } from '@/domain/backup/backupCounts';
 import { listPhotoIds } from '@/domain/backup/backupRules';
-import { countVisibleRecords } from '@/domain/commands/applyChanges';
 import type { FileLocation, FileStore } from '@/services/FileStore';
 import type { Services } from '@/services/Services';
 import type { LibraryStore } from '@/state/libraryStore';
@@ -40,7 +40,7 @@ export async function saveUndoPoint(
 ): Promise<UndoPoint | null> {
   const { fileStore, getNow } = services;
   const snapshot = store.getState();
-  const counts = countVisibleRecords(snapshot.library);
+  const counts = getBackupCounts(snapshot.library);
   if (counts.childCount === 0) return null;
 
   const id = createUuid();

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { Action } from '@/components/action';
 import { useToast } from '@/components/toast/useToast';
-import { countVisibleRecords } from '@/domain/commands/applyChanges';
+import { getBackupCounts } from '@/domain/backup/backupCounts';
 import { useRootNavigation } from '@/features/shell/useRootNavigation';
 import { useApp } from '@/state/AppContext';
 
@@ -48,7 +48,7 @@ export function useRestore(
     mutationFn: ({ source, mode }) => controller.restore(source, mode),
     gcTime: 0,
     onSuccess: (outcome, { source }) => {
-      const counts = countVisibleRecords(source.backup.library);
+      const counts = getBackupCounts(source.backup.library);
       onRestored();
       navigation.popTo('Home', { screen: 'Shelf' });
       services.haptics.playSuccess();

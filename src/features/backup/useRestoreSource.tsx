@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { RestoreSheet } from './RestoreSheet';
 import type { RestoreSource } from './restoreBackup';
+import { RestoreSheet } from './RestoreSheet';
 
 /** Resolves to null if the user cancels. */
 type SourceLoader = () => Promise<RestoreSource | null>;

@@ -15,7 +15,7 @@ import { ConnectDriveButton } from '@/features/backup/ConnectDriveButton';
 import { ConnectionFailureBanner } from '@/features/backup/ConnectionFailureBanner';
 import { DisconnectRow } from '@/features/backup/DisconnectRow';
 import { DriveOverview } from '@/features/backup/DriveOverview';
-import { LargerBackupDialog } from '@/features/backup/LargerBackupDialog';
+import { LargerBackupSheet } from '@/features/backup/LargerBackupSheet';
 import { UndoPointRows } from '@/features/backup/UndoPointRows';
 import { useManualBackup } from '@/features/backup/useManualBackup';
 import { useDocument } from '@/state/hooks';
@@ -58,11 +58,7 @@ export function BackupScreen(): ReactElement {
       <UndoPointRows />
       {status && <DisconnectRow />}
       {largerBackup && (
-        <LargerBackupDialog
-          backup={largerBackup}
-          onConfirm={confirmBackup}
-          onCancel={cancelBackup}
-        />
+        <LargerBackupSheet backup={largerBackup} onBackUp={confirmBackup} onClose={cancelBackup} />
       )}
     </StackScreen>
   );

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { countVisibleRecords } from '@/domain/commands/applyChanges';
+import { getBackupCounts } from '@/domain/backup/backupCounts';
 import type { LocalRecordLists } from '@/domain/library/library';
 import { createDriveStatus, type DriveStatus } from '@/features/backup/backupDocuments';
 
@@ -25,7 +25,7 @@ export function addDriveBackup(phone: FakeServices, records: LocalRecordLists, d
   const { backups } = phone.backupStore.drive;
   const text = buildBackupText(records, documents);
   const summary = {
-    ...countVisibleRecords(buildSnapshot(records).library),
+    ...getBackupCounts(buildSnapshot(records).library),
     id: `earlier-${backups.length}`,
     createdAt: BACKUP_TIME.toISOString(),
     byteCount: text.length,

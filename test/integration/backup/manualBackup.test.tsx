@@ -108,15 +108,23 @@ describe('on a nearly empty shelf after a reinstall', () => {
     addDriveBackup(phone, buildHistory(40));
     await launchOnBackupScreen(phone);
     await pressButton('Back up now');
-    await screen.findByRole('heading', { name: 'Your last backup has much more' });
+    await screen.findByRole('heading', { name: 'Your last backup has more' });
     return phone;
   }
 
   test('a warning comes before the upload', async () => {
     const phone = await startBackup();
 
-    expect(screen.getByText(/It has 1 book and 40 readings/)).toBeOnTheScreen();
+    expect(screen.getByRole('summary', { name: /^Last backup.* 40 readings/ })).toBeOnTheScreen();
     expect(phone.backupStore.drive.backups).toHaveLength(1);
+  });
+
+  test('restoring is offered instead', async () => {
+    await startBackup();
+
+    await pressButton('Restore instead');
+
+    expect(await screen.findByRole('button', { name: /40 readings/ })).toBeOnTheScreen();
   });
 
   test('the earlier backup stays restorable', async () => {

@@ -1,13 +1,21 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import type { LocalRecordLists } from '@/domain/library/library';
 import { MAX_BACKUP_FILE_BYTES } from '@/domain/limits';
 import { getPhotoLocation } from '@/storage/photoFiles';
 
+import { buildExternalCount } from '../../../dev/sampleData/recordBuilders';
 import type { FakeServices } from '../../fakes/createFakeServices';
 import { buildBackupText, buildHistory } from '../../fixtures/backups';
-import { buildMemberDocuments, moonBook, oneChild, ren, renShelf } from '../../fixtures/family';
+import {
+  buildMemberDocuments,
+  hanaShelf,
+  moonBook,
+  oneChild,
+  ren,
+  renShelf,
+} from '../../fixtures/family';
 import { createPhone, launchApp, pressButton, pressControl, restartApp } from '../renderApp';
 import {
   addDriveBackup,
@@ -183,6 +191,14 @@ test('the recovery screen restores records that became unreadable', async () => 
   expect(await findShelfCaption(5)).toBeOnTheScreen();
 });
 
+test('the confirmation counts readings as the Shelf does, with those from elsewhere', async () => {
+  const externalCount = [buildExternalCount({ shelfId: hanaShelf.id, readingCount: 340 })];
+
+  await confirmFile(createPhone(oneChild), { ...buildHistory(2), externalCount });
+
+  expect(screen.getByRole('summary', { name: /^Backup.* 342 readings/ })).toBeOnTheScreen();
+});
+
 test('an invalid file gives one error and changes nothing', async () => {
   const phone = await launchOnBackupScreen(createPhone(buildHistory(3)));
   const entriesBefore = new Map(phone.storage.entries);
@@ -247,6 +263,18 @@ describe('when the phone has records that the backup lacks', () => {
   test('the restore can be undone at once', async () => {
     await confirmSmallerBackup();
     await pressButton('Replace my records');
+    await findShelfCaption(2);
+
+    await pressButton('Undo');
+
+    expect(await findShelfCaption(5)).toBeOnTheScreen();
+  });
+
+  test('a double tap restores once, so Undo still returns the phone’s records', async () => {
+    await confirmSmallerBackup();
+    const button = screen.getByRole('button', { name: 'Replace my records' });
+    fireEvent.press(button);
+    fireEvent.press(button);
     await findShelfCaption(2);
 
     await pressButton('Undo');

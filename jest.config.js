@@ -11,6 +11,7 @@ const untranspiledPackages = [
   'standard-navigation',
   'uuid',
   '@noble',
+  '@exodus',
 ];
 
 function createProject(name, directory) {

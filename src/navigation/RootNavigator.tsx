@@ -14,6 +14,7 @@ import { useHasChild } from '@/state/hooks';
 import { useNavigationTheme } from '@/theme/useNavigationTheme';
 
 import { renderBackupScreens } from './backupScreens';
+import { renderCsvScreens } from './csvScreens';
 import { renderLibraryScreens } from './libraryScreens';
 import { MainTabs } from './MainTabs';
 import { renderProgressScreens } from './progressScreens';
@@ -47,6 +48,7 @@ export function RootNavigator({ opensRestore }: { opensRestore: boolean }): Reac
                   <Stack.Screen name="Home" component={HomeScreen} />
                   {hasChild && renderLibraryScreens()}
                   {hasChild && renderProgressScreens()}
+                  {hasChild && renderCsvScreens()}
                   {hasChild && renderPremiumScreens()}
                   {renderSharingScreens()}
                   {renderBackupScreens()}

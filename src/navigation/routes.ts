@@ -5,6 +5,7 @@ import type { Book, BookList } from '@/domain/records';
 import type { AddBookMethod } from '@/state/preferences';
 
 import type { BackupRouteParams } from './backupScreens';
+import type { CsvRouteParams } from './csvScreens';
 import type { ProgressRouteParams } from './progressScreens';
 import type { SharingRouteParams } from './sharingScreens';
 
@@ -41,6 +42,7 @@ type CoreRouteParams = {
 
 export type RootRouteParams = CoreRouteParams &
   BackupRouteParams &
+  CsvRouteParams &
   PremiumRouteParams &
   ProgressRouteParams &
   SharingRouteParams;

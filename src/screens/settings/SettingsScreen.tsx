@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Baby from 'lucide-react-native/icons/baby';
+import FileDown from 'lucide-react-native/icons/file-down';
 import FileText from 'lucide-react-native/icons/file-text';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Info from 'lucide-react-native/icons/info';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -54,6 +56,18 @@ export function SettingsScreen(): ReactElement {
         </ListGroup>
         <ListGroup title="Your records">
           <BackupSettingsRow />
+          {canEditAnyShelf && (
+            <SettingsRow
+              icon={FileDown}
+              label="Import from CSV"
+              onPress={() => navigation.navigate('Import')}
+            />
+          )}
+          <SettingsRow
+            icon={FileUp}
+            label="Export to CSV"
+            onPress={() => navigation.navigate('Export')}
+          />
         </ListGroup>
         <PremiumSettingsGroup />
         <ListGroup title="App">

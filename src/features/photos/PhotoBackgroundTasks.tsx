@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 
+import { entitlementDocument } from '@/features/premium/useEntitlement';
 import { useSync } from '@/features/sharing/syncHooks';
 import { useIsForeground } from '@/features/shell/useIsForeground';
 import { useApp } from '@/state/AppContext';
+import { useDocument } from '@/state/hooks';
 import { startPhotoCleanup } from '@/state/photoCleanup';
 import { createPhotoSync } from '@/sync/photos/photoSync';
 
@@ -12,6 +14,7 @@ export function PhotoBackgroundTasks(): null {
   const { status } = useSync();
   const [photoSync] = useState(() => createPhotoSync(app));
   const isForeground = useIsForeground();
+  const tier = useDocument(entitlementDocument)?.tier;
 
   useEffect(() => startPhotoCleanup(app), [app]);
 
@@ -23,9 +26,10 @@ export function PhotoBackgroundTasks(): null {
     [status, photoSync],
   );
 
+  // A new tier can raise the account's limit.
   useEffect(() => {
     if (isForeground) photoSync.resetRetryDelays();
-  }, [isForeground, photoSync]);
+  }, [isForeground, tier, photoSync]);
 
   return null;
 }

@@ -19,7 +19,7 @@ interface ChildrenFieldProps {
 }
 
 export function describeShelfSize(library: Library, shelfId: string): string {
-  const books = formatCount(listBooks(library, shelfId).length, 'book');
+  const books = formatCount(listBooks(library, shelfId, 'read').length, 'book');
   return `${books} · ${formatCount(getShelfTotal(library, shelfId), 'reading')}`;
 }
 

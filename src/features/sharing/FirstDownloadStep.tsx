@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ProgressBar } from '@/components/ProgressBar';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
+import { requireSync } from '@/sync/shelfController';
 import { spacing } from '@/theme/tokens';
 
 import { describeRequestError } from './requestErrors';
@@ -17,12 +18,7 @@ import { useSync, useSyncStatus } from './syncHooks';
 export function FirstDownloadStep({ onDone }: { onDone: () => void }): ReactElement {
   const sync = useSync();
   const fraction = useSyncStatus((status) => status.download?.fraction ?? 0);
-  const { mutate, error, isSuccess } = useMutation({
-    mutationFn: async () => {
-      const result = await sync.syncNow();
-      if (result.outcome === 'failed') throw result.error;
-    },
-  });
+  const { mutate, error, isSuccess } = useMutation({ mutationFn: () => requireSync(sync) });
   const finishStep = useEffectEvent(onDone);
 
   useEffect(() => mutate(), [mutate]);
@@ -45,7 +41,7 @@ export function FirstDownloadStep({ onDone }: { onDone: () => void }): ReactElem
         <View style={styles.content}>
           <View>
             <EmptyState
-              illustration="cloud"
+              illustration="family"
               title="Getting the books"
               message="Every book and reading is being copied to this phone, so they’re here offline too."
             />

@@ -19,7 +19,7 @@ export function NewRecoveryCodeStep({ code, onDone }: NewRecoveryCodeStepProps):
   return (
     <StackScreen footer={<Button label="I’ve saved it" variant="tinted" onPress={onDone} />}>
       <View style={styles.artwork}>
-        <Illustration name="cloud" />
+        <Illustration name="bookmark" />
       </View>
       <Introduction
         title="Save your recovery code"

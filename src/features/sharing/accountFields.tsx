@@ -58,7 +58,7 @@ export function UploadedChildrenField<Values extends FieldValues>(
   return (
     <ChildrenField
       title="Children to upload"
-      footnote="Unchecked children stay only on this phone. Children you add later are uploaded too."
+      footnote="Unchecked children stay only on this phone. New children are uploaded when you add them."
       childShelves={childShelves}
       value={field.value}
       onChange={field.onChange}

@@ -35,6 +35,11 @@ export const acceptInviteFormSchema = newAccountFormSchema.extend({
     .length(INVITE_CODE_LENGTH, `An invite code has ${INVITE_CODE_LENGTH} letters and numbers.`),
 });
 
+/** A signed-in user has a name already, so the form hides that field. */
+export const signedInAcceptInviteFormSchema = acceptInviteFormSchema.extend({
+  displayName: z.string(),
+});
+
 export const inviteFormSchema = z.object({
   role: z.enum(['partner', 'supporter']),
   shelfIds: shelfIdsSchema.min(1, 'Choose at least one child.'),

@@ -2,6 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { type ChildShelf, listChildShelves } from '@/domain/library/queries';
 import { useLibraryState } from '@/state/hooks';
+import type { Snapshot } from '@/storage/snapshot';
 import { listSyncedShelfIds, listUnsharedChildShelves } from '@/sync/selectors';
 
 /** The children who exist only on this phone. */
@@ -10,11 +11,11 @@ export function useUnsharedChildShelves(): readonly ChildShelf[] {
 }
 
 /** The children who sync under the signed-in account. */
+export function listSyncedChildShelves(snapshot: Snapshot): ChildShelf[] {
+  const shelfIds = listSyncedShelfIds(snapshot);
+  return listChildShelves(snapshot.library).filter(({ shelf }) => shelfIds.includes(shelf.id));
+}
+
 export function useSyncedChildShelves(): readonly ChildShelf[] {
-  return useLibraryState(
-    useShallow((state) => {
-      const shelfIds = listSyncedShelfIds(state);
-      return listChildShelves(state.library).filter(({ shelf }) => shelfIds.includes(shelf.id));
-    }),
-  );
+  return useLibraryState(useShallow(listSyncedChildShelves));
 }

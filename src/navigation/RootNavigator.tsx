@@ -7,6 +7,7 @@ import { BackupProvider } from '@/features/backup/BackupProvider';
 import { Celebrations } from '@/features/goals/Celebrations';
 import { PremiumBackgroundTasks } from '@/features/premium/PremiumBackgroundTasks';
 import { ReadingSheetProvider } from '@/features/readings/ReadingSheetProvider';
+import { InviteLinkListener } from '@/features/sharing/InviteLinkListener';
 import { SaveFailureNotice } from '@/features/shell/SaveFailureNotice';
 import { useClockRefresh } from '@/features/shell/useClockRefresh';
 import { FirstLaunchScreen } from '@/screens/startup/FirstLaunchScreen';
@@ -17,9 +18,9 @@ import { renderBackupScreens } from './backupScreens';
 import { renderCsvScreens } from './csvScreens';
 import { renderLibraryScreens } from './libraryScreens';
 import { MainTabs } from './MainTabs';
+import { renderPremiumScreens } from './premiumScreens';
 import { renderProgressScreens } from './progressScreens';
 import { renderSharingScreens } from './sharingScreens';
-import { renderPremiumScreens } from './premiumScreens';
 import { Stack } from './Stack';
 
 const RESTORE_STATE = { routes: [{ name: 'Home' }, { name: 'Restore' }] };
@@ -58,6 +59,7 @@ export function RootNavigator({ opensRestore }: { opensRestore: boolean }): Reac
           </SheetProvider>
         </BackupProvider>
         <Celebrations />
+        <InviteLinkListener />
       </ToastProvider>
     </NavigationContainer>
   );

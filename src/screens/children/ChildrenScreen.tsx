@@ -2,7 +2,6 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 
 import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -11,6 +10,7 @@ import { formatAge } from '@/domain/age';
 import { formatCount } from '@/domain/formatCount';
 import { listChildShelves } from '@/domain/library/queries';
 import { getShelfTotal } from '@/domain/totals';
+import { LeaveShelfButton } from '@/features/sharing/LeaveShelfButton';
 import type { ScreenProps } from '@/navigation/routes';
 import { useLibraryState, useToday } from '@/state/hooks';
 import { canEditShelf } from '@/state/sharingDocuments';
@@ -39,9 +39,11 @@ export function ChildrenScreen({ navigation }: ScreenProps<'Children'>): ReactEl
             <ListRow
               key={shelf.id}
               title={child.name}
-              subtitle={[formatAge(child.birthday, today), readings].filter(Boolean).join(' · ')}
+              subtitle={[formatAge(child.birthday, today), readings, !canEdit && 'Read-only']
+                .filter(Boolean)
+                .join(' · ')}
               leading={<Avatar name={child.name} accentColor={child.accentColor} />}
-              trailing={canEdit ? null : <Badge label="Read-only" tone="neutral" />}
+              trailing={<LeaveShelfButton child={child} shelf={shelf} />}
               accessibilityLabel={`Edit ${child.name}`}
               hasChevron={canEdit}
               onPress={

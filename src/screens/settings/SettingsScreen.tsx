@@ -18,6 +18,7 @@ import { BackupSettingsRow } from '@/features/backup/BackupSettingsRow';
 import { ChildSwitcher } from '@/features/children/ChildSwitcher';
 import { PremiumSettingsGroup } from '@/features/premium/PremiumSettingsGroup';
 import { AppearanceRow } from '@/features/settings/AppearanceRow';
+import { SharingSettingsRow } from '@/features/sharing/SharingSettingsRow';
 import { useEditableChildShelves, useLibrary } from '@/state/hooks';
 import { spacing } from '@/theme/tokens';
 
@@ -36,6 +37,7 @@ export function SettingsScreen(): ReactElement {
             value={formatList(childNames)}
             onPress={() => navigation.navigate('Children')}
           />
+          <SharingSettingsRow />
         </ListGroup>
         <ListGroup title="Books">
           <SettingsRow

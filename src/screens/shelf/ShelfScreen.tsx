@@ -12,6 +12,9 @@ import { isSameTag, summarizeTags } from '@/domain/tags';
 import { BackupNotice } from '@/features/backup/BackupNotice';
 import { ChildSwitcher } from '@/features/children/ChildSwitcher';
 import { PhotoLimitBanner } from '@/features/photos/PhotoLimitBanner';
+import { SameChildPrompt } from '@/features/sharing/SameChildPrompt';
+import { ShelfSyncBanners } from '@/features/sharing/ShelfSyncBanners';
+import { useSyncRefreshControl } from '@/features/sharing/useSyncRefreshControl';
 import { BookCollection } from '@/features/shelf/BookCollection';
 import { EmptyShelf } from '@/features/shelf/EmptyShelf';
 import { ShelfFilters } from '@/features/shelf/ShelfFilters';
@@ -30,7 +33,12 @@ const NO_FILTER: BookFilter = { query: '', tag: null };
 export function ShelfScreen(): ReactElement {
   const { shelf } = useSelectedChildShelf();
   // The key resets the filter and the scroll position when the child changes.
-  return <ShelfContent key={shelf.id} shelf={shelf} />;
+  return (
+    <>
+      <ShelfContent key={shelf.id} shelf={shelf} />
+      <SameChildPrompt />
+    </>
+  );
 }
 
 function ShelfContent({ shelf }: { shelf: Shelf }): ReactElement {
@@ -39,6 +47,7 @@ function ShelfContent({ shelf }: { shelf: Shelf }): ReactElement {
   const canEdit = useCanEditShelf(shelf.id);
   const layout = useDocument(shelfLayoutDocument);
   const { books, sortMode, refreshOrder } = useSortedBooks(shelf);
+  const refreshControl = useSyncRefreshControl(refreshOrder);
   const [{ query, tag: chosenTag }, setFilter] = useState(NO_FILTER);
   const [isSortMenuOpen, setIsSortMenuOpen] = useState(false);
 
@@ -68,13 +77,14 @@ function ShelfContent({ shelf }: { shelf: Shelf }): ReactElement {
   const title = (
     <>
       <ShelfTitle shelfId={shelf.id} />
+      <ShelfSyncBanners />
       <BackupNotice />
     </>
   );
 
   if (!firstBook) {
     return (
-      <TabScreen {...screenProps}>
+      <TabScreen {...screenProps} refreshControl={refreshControl}>
         {title}
         <EmptyShelf canEdit={canEdit} />
       </TabScreen>
@@ -96,6 +106,7 @@ function ShelfContent({ shelf }: { shelf: Shelf }): ReactElement {
         books={shownBooks}
         layout={layout}
         actions={actions}
+        refreshControl={refreshControl}
         header={
           <>
             {title}

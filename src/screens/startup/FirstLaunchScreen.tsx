@@ -11,6 +11,7 @@ import type { ChildFields } from '@/domain/commands/childCommands';
 import { ChildNameAndBirthdayFields } from '@/features/children/ChildNameAndBirthdayFields';
 import { useChildForm } from '@/features/children/useChildForm';
 import { useFormSubmission } from '@/features/forms/useFormSubmission';
+import { FirstLaunchSyncBanners } from '@/features/sharing/FirstLaunchSyncBanners';
 import { useApp } from '@/state/AppContext';
 import { addAndSelectChild } from '@/state/shelfActions';
 import { spacing } from '@/theme/tokens';
@@ -34,15 +35,24 @@ export function FirstLaunchScreen(): ReactElement {
             label={name === '' ? 'Start a shelf' : `Start ${name}’s shelf`}
             onPress={() => submitForm(startShelf)}
           />
-          <Button
-            label="Restore my records"
-            variant="plain"
-            size="small"
-            onPress={() => navigation.navigate('Restore')}
-          />
+          <View style={styles.links}>
+            <Button
+              label="I have an invite"
+              variant="plain"
+              size="small"
+              onPress={() => navigation.navigate('AcceptInvite')}
+            />
+            <Button
+              label="Restore my records"
+              variant="plain"
+              size="small"
+              onPress={() => navigation.navigate('Restore')}
+            />
+          </View>
         </>
       }
     >
+      <FirstLaunchSyncBanners />
       <View style={styles.artwork}>
         <CoverFan />
       </View>
@@ -63,5 +73,6 @@ export function FirstLaunchScreen(): ReactElement {
 const styles = StyleSheet.create({
   artwork: { alignItems: 'center', paddingTop: spacing.xl, paddingBottom: spacing.sm },
   introduction: { gap: spacing.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
   title: { maxWidth: 260 },
 });

@@ -49,6 +49,21 @@ export function getPresetRange(preset: DateRangePreset, today: Date): DateRange 
   }
 }
 
+/**
+ * Orders by whole seconds. Each row's time and index are packed into one number, because a typed
+ * array sorts in the engine, without a JavaScript call per comparison.
+ */
+function sortNewestFirst(rows: readonly ReadingRow[]): ReadingRow[] {
+  const rowCount = rows.length;
+  const keys = new Float64Array(rowCount);
+  rows.forEach(({ reading }, index) => {
+    keys[index] = Math.floor(Date.parse(reading.readAt) / 1000) * rowCount + index;
+  });
+  keys.sort().reverse();
+  // The remainder is negative for a time before 1970, and `at` counts that from the end.
+  return rows.map((_, index) => rows.at((keys[index] as number) % rowCount) as ReadingRow);
+}
+
 /** Lists the readings of the books on both lists, newest first. */
 export function listReadingRows(
   library: Library,
@@ -56,23 +71,13 @@ export function listReadingRows(
   dateRange: DateRange,
 ): ReadingRow[] {
   const range = toInstantRange(dateRange);
-  const rowsByTime = new Map<number, ReadingRow[]>();
+  const rows: ReadingRow[] = [];
   listBooks(library, shelfId).forEach((book) => {
     listReadings(library, book.id).forEach((reading) => {
-      if (!isInRange(reading.readAt, range)) return;
-      const time = Date.parse(reading.readAt);
-      const simultaneousRows = rowsByTime.get(time);
-      if (simultaneousRows) simultaneousRows.push({ reading, book });
-      else rowsByTime.set(time, [{ reading, book }]);
+      if (isInRange(reading.readAt, range)) rows.push({ reading, book });
     });
   });
-
-  // A typed array sorts in the engine, without a JavaScript call per comparison.
-  const times = new Float64Array([...rowsByTime.keys()]).sort().reverse();
-  const rows: ReadingRow[] = [];
-  const appendRow = (row: ReadingRow): number => rows.push(row);
-  times.forEach((time) => rowsByTime.get(time)?.forEach(appendRow));
-  return rows;
+  return sortNewestFirst(rows);
 }
 
 /** Lists each book of `rows` once, most read first. Ties keep the order of `rows`. */

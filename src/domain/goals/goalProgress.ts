@@ -6,7 +6,7 @@ import { compareText } from '../compareText';
 import { toInstantRange } from '../dateRange';
 import { type Library, listRecords } from '../library/library';
 import type { CalendarDate, Goal } from '../records';
-import { findFirstTime, findTimeOfTotal, getShelfActivity } from './shelfActivity';
+import { findTimeOfTotal, getShelfActivity } from './shelfActivity';
 
 export type GoalFields = Pick<Goal, 'target' | 'startDate' | 'deadline'>;
 
@@ -111,7 +111,7 @@ export function findEarlierReadings(
 ): EarlierReadings | null {
   const endDate = toCalendarDate(subDays(parseCalendarDate(startDate), 1));
   const activity = getShelfActivity(library, shelfId, toInstantRange({ startDate: null, endDate }));
-  const firstTime = findFirstTime(activity);
+  const firstTime = findTimeOfTotal(activity, 1);
   if (firstTime === null) return null;
   return { readingCount: activity.total, firstDate: toCalendarDate(firstTime) };
 }

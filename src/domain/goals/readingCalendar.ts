@@ -29,8 +29,8 @@ export function getReadingCalendar(
   const range = toInstantRange({ startDate, endDate: toCalendarDate(today) });
 
   const countsByDayStart = new Map<number, number>();
-  for (const time of getShelfActivity(library, shelfId, range).readingTimes) {
-    const dayStart = startOfDay(time).getTime();
+  for (const { readAt } of getShelfActivity(library, shelfId, range).readingGroups.flat()) {
+    const dayStart = new Date(readAt).setHours(0, 0, 0, 0);
     countsByDayStart.set(dayStart, (countsByDayStart.get(dayStart) ?? 0) + 1);
   }
   const readingCounts = Array.from(

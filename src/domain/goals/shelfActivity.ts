@@ -4,11 +4,13 @@ import type { Library } from '../library/library';
 import { listBooks, listExternalCounts, listReadings } from '../library/queries';
 import type { ExternalCount, Instant, Reading } from '../records';
 
-/** What a shelf counts in a range, over the books of both lists. Neither array is ordered. */
+/** What a shelf counts in a range, over the books of both lists. No array is ordered. */
 export interface ShelfActivity {
-  readingTimes: Instant[];
+  /** One array for each book. */
+  readingGroups: Reading[][];
   externalCounts: ExternalCount[];
-  /** The readings plus the readings counted elsewhere. */
+  externalTotal: number;
+  /** The readings plus `externalTotal`. */
   total: number;
 }
 
@@ -17,33 +19,33 @@ export function getShelfActivity(
   shelfId: string,
   range: InstantRange,
 ): ShelfActivity {
-  const readingTimes: Instant[] = [];
-  const externalCounts: ExternalCount[] = [];
+  const books = listBooks(library, shelfId);
+  const isReadingInRange = (reading: Reading): boolean => isInRange(reading.readAt, range);
+  const readingGroups = books.map(({ id }) => listReadings(library, id).filter(isReadingInRange));
+  const externalCounts = books
+    .flatMap(({ id }) => listExternalCounts(library, id))
+    .concat(listExternalCounts(library, shelfId))
+    .filter(({ enteredAt }) => isInRange(enteredAt, range));
+  const externalTotal = externalCounts.reduce((sum, entry) => sum + entry.readingCount, 0);
+  const total = readingGroups.reduce((sum, readings) => sum + readings.length, externalTotal);
+  return { readingGroups, externalCounts, externalTotal, total };
+}
 
-  function collectReading(reading: Reading): void {
-    if (isInRange(reading.readAt, range)) readingTimes.push(reading.readAt);
-  }
-
-  function collectExternalCount(entry: ExternalCount): void {
-    if (isInRange(entry.enteredAt, range)) externalCounts.push(entry);
-  }
-
-  listExternalCounts(library, shelfId).forEach(collectExternalCount);
-  listBooks(library, shelfId).forEach((book) => {
-    listReadings(library, book.id).forEach(collectReading);
-    listExternalCounts(library, book.id).forEach(collectExternalCount);
-  });
-  const total = externalCounts.reduce(
-    (sum, entry) => sum + entry.readingCount,
-    readingTimes.length,
-  );
-  return { readingTimes, externalCounts, total };
+/** In milliseconds, ascending. A typed array sorts without a JavaScript call per comparison. */
+function sortReadingTimes({ readingGroups, total, externalTotal }: ShelfActivity): Float64Array {
+  const times = new Float64Array(total - externalTotal);
+  let index = 0;
+  const appendTime = (reading: Reading): void => {
+    times[index++] = Date.parse(reading.readAt);
+  };
+  readingGroups.forEach((readings) => readings.forEach(appendTime));
+  return times.sort();
 }
 
 /** The time at which the running total reached `target`, or null if it did not. */
 export function findTimeOfTotal(activity: ShelfActivity, target: number): Instant | null {
   if (activity.total < target) return null;
-  const readingTimes = new Float64Array(activity.readingTimes.map(Date.parse)).sort();
+  const readingTimes = sortReadingTimes(activity);
   const entries = [...activity.externalCounts].sort((first, second) =>
     compareText(first.enteredAt, second.enteredAt),
   );
@@ -57,15 +59,4 @@ export function findTimeOfTotal(activity: ShelfActivity, target: number): Instan
     time = Math.min(time, Math.max(Date.parse(enteredAt), lastReadingTime));
   }
   return new Date(time).toISOString();
-}
-
-/** The time of the first reading or external count, or null if there is none. */
-export function findFirstTime({ readingTimes, externalCounts }: ShelfActivity): Instant | null {
-  return [
-    ...readingTimes,
-    ...externalCounts.map((entry) => entry.enteredAt),
-  ].reduce<Instant | null>(
-    (earliest, time) => (earliest === null || time < earliest ? time : earliest),
-    null,
-  );
 }

@@ -48,14 +48,6 @@ export function GoalCard({
           shelfTotal={shelfTotal}
           onPress={canEdit ? () => sheets.openGoalSheet(shelf.id, progress?.goal) : undefined}
         />
-        {canEdit && isSelected && isUnused && (
-          <View style={styles.introduction}>
-            <Illustration name="goal" />
-            <Text tone="secondary" align="center">
-              Choose a number and a date, and watch the stories add up.
-            </Text>
-          </View>
-        )}
         {canEdit && progress?.status !== 'active' && (
           <Button
             label={newGoalLabel}
@@ -66,6 +58,14 @@ export function GoalCard({
             onPress={() => sheets.openGoalSheet(shelf.id)}
             style={[styles.newGoal, hasCalendar && styles.aboveCalendar]}
           />
+        )}
+        {canEdit && isSelected && isUnused && (
+          <View style={styles.introduction}>
+            <Illustration name="goal" />
+            <Text tone="secondary" align="center">
+              Choose a number and a date, and watch the stories add up.
+            </Text>
+          </View>
         )}
         {hasCalendar && <ReadingCalendarButton />}
         {canEdit ? (
@@ -92,7 +92,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
   },
   newGoal: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
   aboveCalendar: { marginBottom: spacing.md },

@@ -108,7 +108,7 @@ export function GoalSummary({
 const styles = StyleSheet.create({
   summary: { gap: 10, padding: spacing.lg, paddingBottom: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   description: { flexShrink: 1 },
 });

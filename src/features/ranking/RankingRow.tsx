@@ -58,7 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   rank: { minWidth: 23 },
   details: { flex: 1, gap: spacing.sm },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   track: { borderRadius: radius.pill, backgroundColor: colors.field },
   bar: {
     minWidth: BAR_HEIGHT,

@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import type { DateFormatter } from '@/domain/dateFormatter';
 
 import { formatCount } from '@/domain/formatCount';
 import { type RankedBook, RANKING_PERIODS, type RankingPeriod } from '@/domain/ranking';
@@ -16,14 +16,18 @@ export const PERIOD_OPTIONS = RANKING_PERIODS.map((value) => ({
   label: PERIOD_LABELS[value],
 }));
 
-export function describePeriod(period: RankingPeriod, now: Date): string {
+export function describePeriod(
+  period: RankingPeriod,
+  now: Date,
+  dateFormatter: DateFormatter,
+): string {
   switch (period) {
     case 'all':
       return 'All time';
     case 'year':
       return String(now.getFullYear());
     case 'month':
-      return format(now, 'MMMM');
+      return dateFormatter.formatMonthAndYear(now);
     case 'sevenDays':
       return 'Last 7 days';
     case 'today':

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -29,9 +29,11 @@ export function ExportPdfFooter({
 }: ExportPdfFooterProps): ReactElement {
   const { store, services, dateFormatter } = useApp();
   const navigation = useNavigation();
+  // The button is disabled only from the next render, and a phone converts one PDF at a time.
+  const isExportingRef = useRef(false);
 
   async function sharePdf(): Promise<void> {
-    const { total, readingTimes } = getShelfActivity(
+    const { externalTotal } = getShelfActivity(
       store.getState().library,
       childShelf.shelf.id,
       toInstantRange(dateRange),
@@ -40,7 +42,7 @@ export function ExportPdfFooter({
       child: childShelf.child,
       rows,
       dateRange,
-      externalTotal: total - readingTimes.length,
+      externalTotal,
       dateFormatter,
       regionCode: services.device.getRegionCode(),
     });
@@ -49,15 +51,27 @@ export function ExportPdfFooter({
     if (navigation.isFocused()) await services.shareSheet.shareFile(location, 'application/pdf');
   }
 
-  const exportMutation = useMutation({ mutationFn: sharePdf, gcTime: 0 });
+  const exportMutation = useMutation({
+    mutationFn: sharePdf,
+    gcTime: 0,
+    onSettled: () => {
+      isExportingRef.current = false;
+    },
+  });
+
+  function startExport(): void {
+    if (isExportingRef.current) return;
+    isExportingRef.current = true;
+    exportMutation.mutate();
+  }
 
   if (rows.length > MAX_PDF_ROW_COUNT) {
     return (
       <Banner
         tone="warning"
-        title="Too many readings for one PDF"
-        message={`A PDF holds up to ${formatNumber(MAX_PDF_ROW_COUNT)} readings. Narrow the date range to export.`}
-        action={{ label: 'Narrow the dates', onPress: onNarrowRange }}
+
+        message={`A PDF holds up to ${formatNumber(MAX_PDF_ROW_COUNT)} readings.`}
+        action={{ label: 'Narrow the date range', onPress: onNarrowRange }}
       />
     );
   }
@@ -75,7 +89,7 @@ export function ExportPdfFooter({
         icon={Share}
         isLoading={exportMutation.isPending}
         isDisabled={rows.length === 0}
-        onPress={() => exportMutation.mutate()}
+        onPress={startExport}
       />
     </>
   );

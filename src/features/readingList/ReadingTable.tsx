@@ -17,29 +17,35 @@ import { spacing } from '@/theme/tokens';
 // Five columns do not fit a phone, so the age is under the date and the comment under the title.
 const DATE_COLUMN_WIDTH = 70;
 const MAX_DATE_FONT_SCALE = 1.3;
+const MIN_WIDTH_FOR_MOOD_COLUMN = 360;
 
 interface RowOptions {
   birthday: CalendarDate | null;
   onPressRow: (row: ReadingRow) => void;
 }
 
-function useDateColumnStyle(): { width: number } {
-  const { fontScale } = useWindowDimensions();
-  return { width: DATE_COLUMN_WIDTH * Math.min(fontScale, MAX_DATE_FONT_SCALE) };
+/** Without a mood column, the faces are under the title. */
+function useTableLayout(): { dateColumnStyle: { width: number }; hasMoodColumn: boolean } {
+  const { width, fontScale } = useWindowDimensions();
+  return {
+    dateColumnStyle: { width: DATE_COLUMN_WIDTH * Math.min(fontScale, MAX_DATE_FONT_SCALE) },
+    hasMoodColumn: width / fontScale >= MIN_WIDTH_FOR_MOOD_COLUMN,
+  };
 }
 
 function TableHeader(): ReactElement {
   const styles = useStyles();
+  const { dateColumnStyle, hasMoodColumn } = useTableLayout();
   const textProps = { variant: 'caption', maxFontSizeMultiplier: MAX_DATE_FONT_SCALE } as const;
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
-      <Text {...textProps} style={useDateColumnStyle()}>
+      <Text {...textProps} style={dateColumnStyle}>
         Date
       </Text>
       <Text {...textProps} style={styles.details}>
         Title
       </Text>
-      <Text {...textProps}>Mood</Text>
+      {hasMoodColumn && <Text {...textProps}>Mood</Text>}
     </View>
   );
 }
@@ -47,6 +53,7 @@ function TableHeader(): ReactElement {
 function TableRow({ row, birthday, onPressRow }: RowOptions & { row: ReadingRow }): ReactElement {
   const styles = useStyles();
   const { dateFormatter } = useApp();
+  const { dateColumnStyle, hasMoodColumn } = useTableLayout();
   const { book, reading } = row;
   const date = dateFormatter.formatRelativeDate(new Date(reading.readAt), useToday());
   const age = formatAge(birthday, reading.readAt);
@@ -56,7 +63,7 @@ function TableRow({ row, birthday, onPressRow }: RowOptions & { row: ReadingRow 
 
   return (
     <Touchable aria-label={label} onPress={() => onPressRow(row)} style={styles.row}>
-      <View style={[styles.date, useDateColumnStyle()]}>
+      <View style={[styles.date, dateColumnStyle]}>
         <Text variant="chip" maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}>
           {date}
         </Text>
@@ -67,8 +74,8 @@ function TableRow({ row, birthday, onPressRow }: RowOptions & { row: ReadingRow 
         )}
       </View>
       <View style={styles.details}>
-        <View style={styles.titleLine}>
-          <Text variant="rowTitle" numberOfLines={3} style={styles.title}>
+        <View style={hasMoodColumn && styles.titleLine}>
+          <Text variant="rowTitle" numberOfLines={3} style={hasMoodColumn && styles.title}>
             {book.title}
           </Text>
           {reading.mood !== null && (
@@ -115,6 +122,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   date: { gap: 2, paddingTop: 1 },
   details: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', gap: spacing.sm },
-  title: { flex: 1 },
-  mood: { paddingTop: spacing.xs },
+  title: { flex: 1, minWidth: 0 },
+  mood: { paddingVertical: 3 },
 }));

@@ -18,11 +18,13 @@ import { ChildSwitcher } from '@/features/children/ChildSwitcher';
 import { describePeriod, PERIOD_OPTIONS } from '@/features/ranking/rankingLabels';
 import { RankingRow } from '@/features/ranking/RankingRow';
 import { TopBookCard } from '@/features/ranking/TopBookCard';
+import { useApp } from '@/state/AppContext';
 import { useLibrary, useNow, useSelectedChildShelf } from '@/state/hooks';
 import { spacing } from '@/theme/tokens';
 
 export function RankingScreen(): ReactElement {
   const navigation = useNavigation();
+  const { dateFormatter } = useApp();
   const { child, shelf } = useSelectedChildShelf();
   const library = useLibrary((current) => current);
   const now = useNow();
@@ -68,7 +70,7 @@ export function RankingScreen(): ReactElement {
           <View style={styles.header}>
             <ScreenTitle
               title="Ranking"
-              caption={`${describePeriod(period, now)} · ${formatCount(total, 'reading')}`}
+              caption={`${describePeriod(period, now, dateFormatter)} · ${formatCount(total, 'reading')}`}
             />
             <SegmentedControl
               label="Period"

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { LocalRecordLists } from '@/domain/library/library';
 
@@ -128,9 +128,18 @@ describe('Export PDF', () => {
         ...buildReadings(1, '2026-05-05T19:00'),
       ],
     });
-    expect(screen.getByRole('alert')).toHaveTextContent(/Narrow the date range/);
+    expect(screen.getByRole('button', { name: 'Narrow the date range' })).toBeOnTheScreen();
     await pressControl('radio', 'This month');
     expect(screen.getByRole('button', { name: 'Export PDF' })).toBeEnabled();
+  });
+
+  test('runs once for two quick presses', async () => {
+    const services = await openReadingList();
+    const button = screen.getByRole('button', { name: 'Export PDF' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await findSharedHtml(services);
+    expect(services.pdfExporter.exportPdf).toHaveBeenCalledTimes(1);
   });
 
   test('reports a failure and can be tried again', async () => {

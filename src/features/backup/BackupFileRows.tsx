@@ -21,6 +21,7 @@ export function BackupFileRows(): ReactElement {
   const restore = useRestoreSource();
   const share = useMutation({
     mutationFn: () => shareBackupFile(app),
+    gcTime: 0,
     onError: (error) => {
       const message =
         error instanceof RuleError ? error.message : 'Couldn’t save the file. Please try again.';

@@ -23,7 +23,8 @@ export function BackupRow({ icon, backup, onPress }: BackupRowProps): ReactEleme
   return (
     <ListRow
       title={title}
-      subtitle={subtitle}
+      // A no-break space keeps each number on the line of its noun.
+      subtitle={subtitle.replace(/(\d) /g, '$1\u00A0')}
       accessibilityLabel={`${title}, ${subtitle}`}
       leading={<IconTile icon={icon} />}
       hasChevron

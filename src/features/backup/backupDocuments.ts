@@ -70,7 +70,7 @@ export const undoPointsDocument: StoredDocument<readonly UndoPoint[]> = {
   defaultValue: [],
 };
 
-/** Set once the user has answered the suggestion, or has made a backup. */
+/** Set once the user has answered the suggestion, or has made or restored a backup. */
 export const isBackupSuggestionClosedDocument: StoredDocument<boolean> = {
   name: 'isBackupSuggestionClosed',
   defaultValue: false,

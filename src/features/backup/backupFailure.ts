@@ -35,7 +35,7 @@ const DESCRIPTIONS: Record<BackupFailureReason, FailureDescription> = {
   },
   accessRevoked: {
     title: 'Connect Google Drive again',
-    message: 'This phone no longer has access to your Drive. Its records are safe.',
+    message: 'Oncemore no longer has access to your Drive. The records on this phone are safe.',
     recovery: 'connect',
   },
   driveFull: {

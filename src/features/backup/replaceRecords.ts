@@ -2,7 +2,11 @@ import { assertWithinRecordLimits } from '@/domain/commands/applyChanges';
 import { RuleError } from '@/domain/RuleError';
 import { type Snapshot, updateDocument } from '@/storage/snapshot';
 
-import { type UndoPoint, undoPointsDocument } from './backupDocuments';
+import {
+  isBackupSuggestionClosedDocument,
+  type UndoPoint,
+  undoPointsDocument,
+} from './backupDocuments';
 import { applyBackup, type Backup, type RestoreMode } from './backupSnapshot';
 import { MAX_UNDO_POINT_COUNT, saveUndoPoint, type UndoDependencies } from './undoPoints';
 
@@ -32,7 +36,8 @@ export async function replaceRecords(
   });
 
   const previous = store.getState();
-  const next = addUndoPoint(applyBackup(previous, backup, mode), undoPoint);
+  const restored = addUndoPoint(applyBackup(previous, backup, mode), undoPoint);
+  const next = updateDocument(restored, isBackupSuggestionClosedDocument, () => true);
   assertWithinRecordLimits(previous.library, next.library);
   if (await store.write(() => next)) return undoPoint;
 

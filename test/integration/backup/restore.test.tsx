@@ -94,6 +94,16 @@ describe('at first launch', () => {
     expect(await findShelfCaption(5)).toBeOnTheScreen();
   });
 
+  test('no backup is suggested for records that came from one', async () => {
+    const phone = createPhone();
+    addDriveBackup(phone, buildHistory(25));
+
+    await restoreFromDriveAtFirstLaunch(phone);
+
+    await findShelfCaption(25);
+    expect(screen.queryByRole('button', { name: 'Set up backup' })).toBeNull();
+  });
+
   test('an empty Drive offers another account', async () => {
     await openDriveAtFirstLaunch(createPhone());
 

@@ -1,5 +1,4 @@
 import type { DateFormatter } from '@/domain/dateFormatter';
-
 import { formatCount } from '@/domain/formatCount';
 import { type RankedBook, RANKING_PERIODS, type RankingPeriod } from '@/domain/ranking';
 

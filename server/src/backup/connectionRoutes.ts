@@ -94,6 +94,7 @@ const deleteConnectionRoute = defineRoute({
   path: '/backup/connection',
   operationId: 'deleteBackupConnection',
   summary: 'Disconnect the backup token from Google Drive',
+  usesBackupToken: true,
   rateLimit: CONNECT_RATE_LIMIT,
   response: { status: 204, description: 'Disconnected. The files stay in Drive.' },
   errors: { 401: '`backup_disconnected`: the request has no backup token' },

@@ -29,6 +29,8 @@ export interface RouteContract<
   summary: string;
   /** With `optional`, a request without a token has no session; an unknown token is still 401. */
   authentication?: Auth;
+  /** Documents that the handler authenticates the request with a backup token, not a session. */
+  usesBackupToken?: boolean;
   /** Counted for each account, or for each client address when there is no session. */
   rateLimit?: RateLimit;
   params?: Params;

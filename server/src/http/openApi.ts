@@ -15,6 +15,11 @@ const SECURITY_REQUIREMENTS: Record<'required' | 'optional', RouteConfig['securi
   optional: [{ bearerToken: [] }, {}],
 };
 
+function describeSecurity(contract: RouteContract): RouteConfig['security'] {
+  if (contract.usesBackupToken) return [{ backupToken: [] }];
+  return contract.authentication ? SECURITY_REQUIREMENTS[contract.authentication] : [];
+}
+
 function describeContent(schema?: z.ZodType, contentType?: string): ZodContentObject | undefined {
   if (schema) return { 'application/json': { schema } };
   if (contentType) return { [contentType]: { schema: { type: 'string', format: 'binary' } } };
@@ -48,7 +53,7 @@ function describeRoute(contract: RouteContract): RouteConfig {
     path: contract.path.replace(/:(\w+)/g, '{$1}'),
     operationId: contract.operationId,
     summary: contract.summary,
-    security: contract.authentication ? SECURITY_REQUIREMENTS[contract.authentication] : [],
+    security: describeSecurity(contract),
     request: {
       params: contract.params,
       query: contract.query,
@@ -65,6 +70,7 @@ function describeRoute(contract: RouteContract): RouteConfig {
 export function renderOpenApiDocument(routes: Route[]): string {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'bearerToken', { type: 'http', scheme: 'bearer' });
+  registry.registerComponent('securitySchemes', 'backupToken', { type: 'http', scheme: 'bearer' });
   for (const route of routes) registry.registerPath(describeRoute(route.contract));
   const document = new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',

@@ -12,6 +12,7 @@ import {
   StorageConsent,
   UploadedChildrenField,
 } from './accountFields';
+import { EarlierAccountWarning } from './EarlierAccountWarning';
 import { acceptInviteFormSchema, signedInAcceptInviteFormSchema } from './formSchemas';
 import { RequestFormScreen } from './RequestFormScreen';
 import { useAccount, useSync } from './syncHooks';
@@ -40,6 +41,7 @@ export function AcceptInviteForm({ linkCode, onAccepted }: AcceptInviteFormProps
   const submission = useRequestSubmission(form, async ({ code, ...newAccount }) => {
     onAccepted(await sync.acceptInvite(account ? { code } : { code, newAccount }));
   });
+  const openSignIn = (): void => navigation.navigate('SignIn', { isForInvite: true });
 
   return (
     <RequestFormScreen
@@ -52,6 +54,7 @@ export function AcceptInviteForm({ linkCode, onAccepted }: AcceptInviteFormProps
       submitLabel={account ? 'Accept invite' : 'Agree and accept invite'}
       submission={submission}
     >
+      <EarlierAccountWarning onSignIn={openSignIn} />
       <CodeField
         control={form.control}
         name="code"
@@ -68,7 +71,7 @@ export function AcceptInviteForm({ linkCode, onAccepted }: AcceptInviteFormProps
             label="I already have a recovery code"
             variant="plain"
             size="small"
-            onPress={() => navigation.navigate('SignIn', { isForInvite: true })}
+            onPress={openSignIn}
           />
         </>
       )}

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { useRootNavigation } from '@/features/shell/useRootNavigation';
 
 import { DisplayNameField, StorageConsent, UploadedChildrenField } from './accountFields';
+import { EarlierAccountWarning } from './EarlierAccountWarning';
 import { newAccountFormSchema } from './formSchemas';
 import { RequestFormScreen } from './RequestFormScreen';
 import { useUnsharedChildShelves } from './shelfHooks';
@@ -27,6 +28,7 @@ export function TurnOnSharingForm({ onAccountCreated }: TurnOnSharingFormProps):
   const submission = useRequestSubmission(form, async (values) => {
     onAccountCreated((await sync.turnOnSharing(values)).recoveryCode);
   });
+  const openSignIn = (): void => navigation.replace('SignIn');
 
   return (
     <RequestFormScreen
@@ -35,6 +37,7 @@ export function TurnOnSharingForm({ onAccountCreated }: TurnOnSharingFormProps):
       submitLabel="Agree and turn on"
       submission={submission}
     >
+      <EarlierAccountWarning onSignIn={openSignIn} />
       <DisplayNameField control={form.control} name="displayName" />
       <UploadedChildrenField control={form.control} name="uploadedShelfIds" />
       <StorageConsent />
@@ -42,7 +45,7 @@ export function TurnOnSharingForm({ onAccountCreated }: TurnOnSharingFormProps):
         label="I already have a recovery code"
         variant="plain"
         size="small"
-        onPress={() => navigation.replace('SignIn')}
+        onPress={openSignIn}
       />
     </RequestFormScreen>
   );

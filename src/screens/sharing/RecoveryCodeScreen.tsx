@@ -43,7 +43,7 @@ export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>):
           message="The old code stops working, and your other phones are signed out until you enter the new one."
           confirmLabel="Replace"
           isDanger
-          sendRequest={() => sync.replaceRecoveryCode().then(() => refetch())}
+          sendRequest={() => sync.replaceRecoveryCode()}
           successMessage="Replaced. Save the new code."
           onClose={() => setIsReplacing(false)}
         />

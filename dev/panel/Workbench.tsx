@@ -8,6 +8,7 @@ import { DataSection } from './DataSection';
 import { FailuresSection } from './FailuresSection';
 import { LinksSection } from './LinksSection';
 import type { PhoneHandle } from './PhoneHandle';
+import { SharingSection } from './SharingSection';
 import { StoreSection } from './StoreSection';
 
 export function renderWorkbench(root: Root): void {
@@ -36,6 +37,7 @@ function Workbench({ phoneUrl }: { phoneUrl: string }): ReactNode {
         <DataSection phone={phone} />
         <AppearanceSection phone={phone} />
         <FailuresSection />
+        <SharingSection phone={phone} />
         <StoreSection phone={phone} />
         <LinksSection phone={phone} />
       </aside>

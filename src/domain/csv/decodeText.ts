@@ -18,9 +18,8 @@ export function decodeText(bytes: Uint8Array, encoding: TextEncoding): string | 
     const text = new TextDecoder(getBOMEncoding(bytes) ?? encoding, { fatal: true }).decode(bytes);
     // Binary files, such as workbooks, hold U+0000.
     return text.includes('\0') ? null : text;
-  } catch (error) {
-    if (error instanceof TypeError) return null;
-    throw error;
+  } catch {
+    return null;
   }
 }
 

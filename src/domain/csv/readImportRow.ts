@@ -93,6 +93,9 @@ function readMood(text: string, hasReading: boolean, context: RowContext): Mood 
 function readTimes(row: SourceRow, context: RowContext): ImportTime[] {
   return row.dateTexts.flatMap((text) => {
     const time = parseDatePreferring(text, context.dateOrder);
+    if (time?.instant === null && row.cells.time !== '') {
+      context.reportOmission(`${quoteValue(row.cells.time)} isn’t a time like 19:30.`);
+    }
     if (time) return [time];
     const reason = `${quoteValue(text)} isn’t a date like 2026-01-31.`;
     if (!isReadingAppFormat(context.format)) throw new RuleError(reason);
@@ -162,13 +165,11 @@ export function readImportRow(row: SourceRow, context: RowContext): ImportRow {
   const { cells } = row;
   assertBookRow(row);
   const title = readText(cells.title, 'title', MAX_TITLE_LENGTH);
-  const isShelfCount = context.format === 'oncemore' && cells.count !== '' && !cells.sourceBookId;
-  if (title === null && !isShelfCount) throw new RuleError('This row has no title.');
+  const isShelfCount =
+    context.format === 'oncemore' && Boolean(parseCount(cells.count)) && !cells.sourceBookId;
+  if (title === null && !isShelfCount) throw new RuleError('Add a title to import this row.');
 
   const readings = readReadings(row, context);
-  if (title === null && readings.externalReadingCount === 0) {
-    throw new RuleError('This row has no title.');
-  }
   const hasReading = readings.readingTimes.length > 0;
   const comment = readText(cells.comment, 'comment', MAX_COMMENT_LENGTH);
   const details = {

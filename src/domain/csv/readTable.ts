@@ -12,6 +12,8 @@ export interface TableRow {
 
 export interface Table extends ColumnLayout {
   headers: string[];
+  /** More than the number of headers if every row ends with a delimiter. */
+  columnCount: number;
   /** The rows below the header that are not empty. */
   rows: TableRow[];
 }
@@ -28,6 +30,8 @@ const DELIMITERS = ['\t', ',', ';', '|'];
 const BLANK_CELL = /^\s*(?:```\s*)?$/;
 const MAX_HEADER_LINE_COUNT = 50;
 const MAX_HEADER_LENGTH = 5000;
+/** Above the records that a phone holds. Within the size limit, short rows could exhaust memory. */
+const MAX_ROW_COUNT = 250_000;
 
 /** Papa Parse guesses the delimiter from the first rows, which a title above the header defeats. */
 function findHeader(lines: readonly string[]): Header | undefined {
@@ -58,7 +62,33 @@ function countLineBreaks(cells: readonly string[]): number {
   );
 }
 
-/** Throws a `RuleError` if `text` has no header or has a misplaced quotation mark. */
+function readRows(body: string, header: Header): TableRow[] {
+  const rows: TableRow[] = [];
+  let lineNumber = header.lineIndex + 2;
+
+  function addRow({ data: cells, errors }: Papa.ParseStepResult<string[]>): void {
+    // After a stray quotation mark, the boundaries of all later rows are unreliable.
+    if (errors.length > 0) {
+      throw new RuleError(
+        `Line ${formatNumber(lineNumber)} has a quotation mark (") out of place. Fix or remove it, and try again.`,
+      );
+    }
+    // Files that were joined together repeat the header.
+    const isHeader = header.cells.every((cell, index) => cell === cells[index]);
+    if (!isHeader && cells.some((cell) => !BLANK_CELL.test(cell))) rows.push({ lineNumber, cells });
+    if (rows.length > MAX_ROW_COUNT) {
+      throw new RuleError(
+        `This file has more than ${formatNumber(MAX_ROW_COUNT)} rows. Split it into smaller files and import each one.`,
+      );
+    }
+    lineNumber += 1 + countLineBreaks(cells);
+  }
+
+  Papa.parse<string[]>(body, { delimiter: header.delimiter, newline: '\n', step: addRow });
+  return rows;
+}
+
+/** Throws a `RuleError` if `text` has no header, too many rows or a misplaced quotation mark. */
 export function readTable(text: string): Table {
   // Papa Parse takes one kind of line break per file, and an edited file can mix them.
   const normalizedText = text.replace(/\r\n?/g, '\n');
@@ -71,23 +101,13 @@ export function readTable(text: string): Table {
   }
 
   const bodyStart = firstLines.slice(0, header.lineIndex + 1).join('\n').length + 1;
-  const { data, errors } = Papa.parse<string[]>(normalizedText.slice(bodyStart), {
-    delimiter: header.delimiter,
-    newline: '\n',
-  });
-  const rows: TableRow[] = [];
-  let lineNumber = header.lineIndex + 2;
-  data.forEach((cells, rowIndex) => {
-    // After a stray quotation mark, the boundaries of all later rows are unreliable.
-    if (rowIndex === errors[0]?.row) {
-      throw new RuleError(
-        `Line ${formatNumber(lineNumber)} has a quotation mark (") out of place. Fix or remove it, and try again.`,
-      );
-    }
-    // Files that were joined together repeat the header.
-    const isHeader = header.cells.every((cell, index) => cell === cells[index]);
-    if (!isHeader && cells.some((cell) => !BLANK_CELL.test(cell))) rows.push({ lineNumber, cells });
-    lineNumber += 1 + countLineBreaks(cells);
-  });
-  return { format: header.format, indexes: header.indexes, headers: header.cells, rows };
+  const rows = readRows(normalizedText.slice(bodyStart), header);
+  const minCellCount = rows.reduce((count, { cells }) => Math.min(count, cells.length), Infinity);
+  return {
+    format: header.format,
+    indexes: header.indexes,
+    headers: header.cells,
+    columnCount: Math.max(header.cells.length, minCellCount),
+    rows,
+  };
 }

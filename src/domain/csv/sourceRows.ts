@@ -12,7 +12,7 @@ export type Cells = Record<ColumnName, string>;
 export interface SourceRow {
   lineNumber: number;
   cells: Cells;
-  /** True if text lies beyond the last header, so the cells may have shifted. */
+  /** True if the row is wider than the table, so its cells may have shifted. */
   hasExtraCells: boolean;
   /** One text per finished reading. */
   dateTexts: string[];
@@ -48,6 +48,8 @@ const EMPTY_CELLS: Cells = {
 /** What people and programs write for "no value". As a title or comment, it is real text. */
 const PLACEHOLDER = /^(?:[-–—?]+|#?n\/?a|null|none|nan|unknown|\\N)$/i;
 const FREE_TEXT_COLUMNS: readonly ColumnName[] = ['title', 'comment', 'note'];
+/** A Time column can also hold a duration, such as "10 min". */
+const CLOCK_TIME = /^\d{1,2}(?::\d{2}| ?[ap]\.?m)/i;
 const UNFINISHED_STATUS =
   /^(?:want|wish|to read|to be read|tbr|unread|not |no$|plan|(?:currently )?reading|in progress)/;
 
@@ -64,7 +66,8 @@ function hasStatus({ status }: Cells, finishedStatus: string): boolean | null {
 
 function listDateWithTime({ date, time, timeZone }: Cells): string[] {
   if (date === '') return [];
-  return [time === '' ? date : `${date} ${time} ${timeZone}`.trim()];
+  const hasTime = CLOCK_TIME.test(time) && !date.includes(':');
+  return [hasTime ? `${date} ${time} ${timeZone}`.trim() : date];
 }
 
 /** `range` is `start-finish`, `start-` or one finish date, which can hold hyphens itself. */
@@ -133,7 +136,9 @@ export function readSourceRow(table: Table, row: TableRow): SourceRow {
   return {
     lineNumber: row.lineNumber,
     cells,
-    hasExtraCells: row.cells.slice(table.headers.length).some((cell) => cell.trim() !== ''),
+    hasExtraCells:
+      row.cells.length > table.columnCount ||
+      row.cells.slice(table.headers.length).some((cell) => cell.trim() !== ''),
     ...FORMAT_READERS[table.format](cells),
   };
 }

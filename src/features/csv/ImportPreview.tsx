@@ -17,7 +17,7 @@ import { useApp } from '@/state/AppContext';
 import { spacing } from '@/theme/tokens';
 
 import { AnotherFileButton } from './AnotherFileButton';
-import { describeTotals, sumPlannedItems } from './importLabels';
+import { getImportButtonLabel, sumPlannedItems } from './importLabels';
 import { IssueRow, PlannedItemRow } from './PreviewRows';
 import { PreviewSummary } from './PreviewSummary';
 import type { ImportFileState, ImportStep } from './useImportFile';
@@ -26,8 +26,13 @@ import { useImportSubmission } from './useImportSubmission';
 const SECTIONS = [
   { value: 'plannedItems', label: 'To add', hint: null },
   { value: 'skippedRows', label: 'Skipped', hint: 'These rows won’t be imported.' },
-  { value: 'omittedValues', label: 'In part', hint: 'These rows are imported without one detail.' },
+  {
+    value: 'omittedValues',
+    label: 'Partial',
+    hint: 'These rows are imported without these details.',
+  },
 ] as const;
+type SectionName = (typeof SECTIONS)[number]['value'];
 
 interface ImportPreviewProps {
   childName: string;
@@ -42,7 +47,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
   const { store, services } = useApp();
   const navigation = useRootNavigation();
   const { isImporting, submitImport } = useImportSubmission();
-  const [sectionName, setSectionName] = useState<string>('plannedItems');
+  const [sectionName, setSectionName] = useState<SectionName>('plannedItems');
   const [excludedItemIds, setExcludedItemIds] = useState<ReadonlySet<string>>(new Set());
 
   const plan = useMemo(
@@ -80,6 +85,20 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
     );
   }
 
+  if (!section) {
+    return (
+      <StackScreen title="Import" onBack={navigation.goBack}>
+        <EmptyState
+          illustration="report"
+          title="Nothing new to add"
+          message={`Everything in this file is already on ${childName}’s shelf, or was deleted from it.`}
+          action={{ label: 'Done', onPress: navigation.goBack }}
+          secondaryAction={{ label: 'Choose another file', onPress: importFile.pickFile }}
+        />
+      </StackScreen>
+    );
+  }
+
   const header = (
     <View style={styles.header}>
       <PreviewSummary
@@ -90,8 +109,8 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
         totals={totals}
         onChangeDateOrder={() => importFile.applyOptions({ dateOrder: undefined })}
       />
-      {section && sections.length > 1 && (
-        <SegmentedControl<string>
+      {sections.length > 1 && (
+        <SegmentedControl
           label="Rows"
           options={sections.map(({ value, label }) => ({
             value,
@@ -101,8 +120,8 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
           onChange={setSectionName}
         />
       )}
-      {section?.hint && <Text variant="secondary">{section.hint}</Text>}
-      {section?.value === 'plannedItems' && (
+      {section.hint && <Text variant="secondary">{section.hint}</Text>}
+      {section.value === 'plannedItems' && (
         <View style={styles.selection}>
           <Text variant="caption" style={styles.selectionCount}>
             {formatNumber(selectedItems.length)} of {formatNumber(plan.plannedItems.length)}{' '}
@@ -128,7 +147,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
       footer={
         hasItems ? (
           <Button
-            label={selectedItems.length > 0 ? `Import ${describeTotals(totals)}` : 'Import'}
+            label={getImportButtonLabel(selectedItems)}
             isDisabled={selectedItems.length === 0}
             isLoading={isImporting}
             onPress={() => submitImport({ draft, excludedItemIds }, selectedItems)}
@@ -139,19 +158,13 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
       }
     >
       <FlashList<PlannedItem | RowIssue>
-        data={section ? plan[section.value] : []}
+        data={plan[section.value]}
         extraData={excludedItemIds}
         getItemType={(row) => ('reason' in row ? 'issue' : 'plannedItem')}
         renderItem={renderRow}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState
-            illustration="shelf"
-            title="All caught up"
-            message={`Everything in this file is already on ${childName}’s shelf.`}
-          />
-        }
+
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />

@@ -8,7 +8,10 @@ import { SettingsRow } from '@/components/SettingsRow';
 
 export function ImportSources(): ReactElement {
   return (
-    <ListGroup title="Works with" footnote="Importing the same file again adds nothing twice.">
+    <ListGroup
+      title="Works with"
+      footnote="It’s safe to import a file again: nothing is added twice."
+    >
       <SettingsRow
         icon={Table}
         label="Your own spreadsheet"

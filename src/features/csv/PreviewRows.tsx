@@ -40,7 +40,7 @@ export function PlannedItemRow({ plannedItem, ...selection }: PlannedItemRowProp
 
 export function IssueRow({ issue }: { issue: RowIssue }): ReactElement {
   return (
-    <ListRow title={issue.title ?? 'No title'} subtitle={issue.reason}>
+    <ListRow title={issue.title ?? 'Untitled row'} subtitle={issue.reason}>
       <Text variant="metadata" tone="warning">
         Line {formatNumber(issue.lineNumber)}
       </Text>

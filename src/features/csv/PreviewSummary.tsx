@@ -47,8 +47,16 @@ export function PreviewSummary(props: PreviewSummaryProps): ReactElement {
       {hasItems && (
         <Card>
           <StatisticRow>
-            <Statistic align="center" value={formatNumber(totals.newBookCount)} label="New books" />
-            <Statistic align="center" value={formatNumber(totals.readingCount)} label="Readings" />
+            <Statistic
+              align="center"
+              value={formatNumber(totals.newBookCount)}
+              label={totals.newBookCount === 1 ? 'New book' : 'New books'}
+            />
+            <Statistic
+              align="center"
+              value={formatNumber(totals.readingCount)}
+              label={totals.readingCount === 1 ? 'Reading' : 'Readings'}
+            />
             {totals.externalReadingCount > 0 && (
               <Statistic
                 align="center"
@@ -73,7 +81,7 @@ export function PreviewSummary(props: PreviewSummaryProps): ReactElement {
       {file.unusedColumnNames.length > 0 && (
         <Banner
           tone="warning"
-          title={`Not imported: ${formatList(file.unusedColumnNames)}`}
+          title={`${file.unusedColumnNames.length === 1 ? 'Column' : 'Columns'} left out: ${formatList(file.unusedColumnNames)}`}
           message="To include a column, name it Date, Author, ISBN, Count, Mood, Comment or Tags."
         />
       )}

@@ -31,13 +31,19 @@ export function sumPlannedItems(items: readonly PlannedItem[]): ImportTotals {
   };
 }
 
-/** "3 books and 12 readings". Readings include those counted elsewhere. */
+/** "3 new books and 12 readings". Readings include those counted elsewhere. */
 export function describeTotals(totals: ImportTotals): string {
   const readingCount = totals.readingCount + totals.externalReadingCount;
   return formatList([
-    ...(totals.newBookCount > 0 ? [formatCount(totals.newBookCount, 'book')] : []),
+    ...(totals.newBookCount > 0 ? [formatCount(totals.newBookCount, 'new book')] : []),
     ...(readingCount > 0 ? [formatCount(readingCount, 'reading')] : []),
   ]);
+}
+
+/** The counts of the whole shelf are not a book. */
+export function getImportButtonLabel(selectedItems: readonly PlannedItem[]): string {
+  const bookCount = selectedItems.filter(({ item }) => item.details !== null).length;
+  return bookCount === 0 ? 'Import' : `Import ${formatCount(bookCount, 'book')}`;
 }
 
 /** "2 readings + 5 counted elsewhere", under the author or the book that the rows join. */

@@ -20,15 +20,13 @@ export function useImportSubmission(): ImportSubmission {
 
   async function runImport(input: ImportInput, items: readonly PlannedItem[]): Promise<void> {
     await waitForPaint();
-    const pendingResult = runCommand(importBooks, input);
-    // Leaving at once keeps the preview from showing "Nothing new" while the import is stored.
-    const hasReadBook = items.some(({ item }) => item.list === 'read');
-    navigation.popTo('Home', { screen: hasReadBook ? 'Shelf' : 'WantToRead' });
-    const result = await pendingResult;
+    const result = await runCommand(importBooks, input);
     if (!result) return;
+    const screen = items.some(({ item }) => item.list === 'read') ? 'Shelf' : 'WantToRead';
+    if (navigation.isFocused()) navigation.popTo('Home', { screen });
     showUndoToast(
       result,
-      `Imported ${describeTotals(sumPlannedItems(items))}`,
+      `Added ${describeTotals(sumPlannedItems(items))}`,
       () => void runCommand(undoImport, result),
     );
   }

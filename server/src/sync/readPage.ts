@@ -1,9 +1,9 @@
-import { and, eq, gt, lte, notBetween, type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database/connection.js';
 import { MAX_PAGE_BYTES, MAX_PAGE_RECORD_COUNT } from './protocol.js';
-import { getShelfIdColumn, recordTables, selectVersions } from './recordQueries.js';
-import { type Change, createChange, RECORD_TYPES, type RecordType } from './records.js';
+import { getShelfIdColumn, getVersionQuery, type VersionRow } from './recordQueries.js';
+import { type Change, createChange, RECORD_TYPES } from './records.js';
 import type { RevisionRange } from './writeChanges.js';
 
 export interface PageQuery {
@@ -20,38 +20,23 @@ export interface Page {
   revision: number;
 }
 
-function isInRange(query: PageQuery, recordType: RecordType, last: number): SQL | undefined {
-  const { revision } = recordTables[recordType];
-  return and(
-    eq(getShelfIdColumn(recordType), query.shelfId),
-    gt(revision, query.range.after),
-    lte(revision, last),
-    notBetween(revision, query.skippedRange.after + 1, query.skippedRange.last),
-  );
-}
-
-/** Finds the revision at which `limit` records end, and the types that occur up to it. */
-async function findPageBounds(
+async function selectRange(
   database: Queryable,
-  query: PageQuery,
+  { shelfId, range, skippedRange }: PageQuery,
   limit: number,
-): Promise<{ last: number; recordTypes: RecordType[] }> {
-  const branches = RECORD_TYPES.map((recordType) => {
-    const table = recordTables[recordType];
-    return sql`(
-      select ${recordType}::text as type, ${table.revision} as revision from ${table}
-      where ${isInRange(query, recordType, query.range.last)} order by 2 limit ${limit + 1})`;
-  });
-  const { rows } = await database.execute<{ count: number; last: string; types: RecordType[] }>(sql`
-    select count(*)::int as count, max(revision) as last,
-           coalesce(array_agg(distinct type), '{}') as types
-    from (${sql.join(branches, sql` union all `)} order by 2 limit ${limit + 1}) as page`);
-  const [bounds] = rows;
-  const isFull = bounds !== undefined && bounds.count > limit;
-  return {
-    last: isFull ? Number(bounds.last) - 1 : query.range.last,
-    recordTypes: bounds?.types ?? [],
-  };
+): Promise<VersionRow[]> {
+  const branches = RECORD_TYPES.map(
+    (recordType) => sql`(
+      ${getVersionQuery(recordType)}
+      where ${getShelfIdColumn(recordType)} = ${shelfId}
+        and revision > ${range.after} and revision <= ${range.last}
+        and (revision <= ${skippedRange.after} or revision > ${skippedRange.last})
+      order by revision limit ${limit})`,
+  );
+  const { rows }: { rows: object[] } = await database.execute(
+    sql`${sql.join(branches, sql` union all `)} order by revision limit ${limit}`,
+  );
+  return rows as VersionRow[];
 }
 
 function measureBytes(value: unknown): number {
@@ -68,22 +53,15 @@ export async function readPage(database: Queryable, query: PageQuery): Promise<P
   if (range.after === range.last || isAllSkipped) return { changes: [], revision: range.last };
 
   const limit = MAX_PAGE_RECORD_COUNT - reservedChanges.length;
-  const { last, recordTypes } = await findPageBounds(database, query, limit);
-  const entries: { change: Change; revision: number }[] = [];
-  for (const type of recordTypes) {
-    const versions = await selectVersions(database, type, isInRange(query, type, last));
-    for (const { record, revision } of versions) {
-      entries.push({ change: createChange(type, record), revision });
-    }
-  }
-  entries.sort((first, second) => first.revision - second.revision);
-
   const changes: Change[] = [];
   let byteCount = measureBytes(reservedChanges);
-  for (const { change, revision } of entries) {
+  for (const { recordType, record, revision } of await selectRange(database, query, limit + 1)) {
+    const change = createChange(recordType, record);
     byteCount += measureBytes(change) + ','.length;
-    if (byteCount > MAX_PAGE_BYTES) return { changes, revision: revision - 1 };
+    if (changes.length === limit || byteCount > MAX_PAGE_BYTES) {
+      return { changes, revision: Number(revision) - 1 };
+    }
     changes.push(change);
   }
-  return { changes, revision: last };
+  return { changes, revision: range.last };
 }

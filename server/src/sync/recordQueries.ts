@@ -1,9 +1,9 @@
-import { getTableColumns, is, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, getTableName, is, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { type PgColumn, PgTimestamp } from 'drizzle-orm/pg-core';
 
 import type { Queryable } from '../database/connection.js';
-import { recordSchemas, type RecordsByType, type RecordType } from './records.js';
+import { RECORD_TYPES, recordSchemas, type RecordsByType, type RecordType } from './records.js';
 import { books, children, externalCounts, goals, readings, shelves } from './schema.js';
 
 export const recordTables = {
@@ -18,9 +18,18 @@ export const recordTables = {
 export interface StoredVersion<Item> {
   record: Item;
   shelfId: string;
-  revision: number;
   writerSessionId: string | null;
 }
+
+export type VersionRow<Type extends RecordType = RecordType> = StoredVersion<
+  RecordsByType[Type]
+> & {
+  recordType: Type;
+  /** The driver returns a bigint as text. */
+  revision: string;
+};
+
+type StatementPart = 'select' | 'insert' | 'definitions' | 'onConflict';
 
 export function getShelfIdColumn(recordType: RecordType): PgColumn {
   return recordType === 'shelf' ? shelves.id : recordTables[recordType].shelfId;
@@ -31,69 +40,81 @@ export function isAnyOf(column: PgColumn, values: string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
 
-/** Selects the fields of the wire format, with instants as `toISOString` writes them. */
-function getRecordFields(recordType: RecordType): Record<string, PgColumn | SQL> {
+function getColumnName(fieldName: string): string {
+  return `"${toSnakeCase(fieldName)}"`;
+}
+
+/** Builds the wire format in PostgreSQL, with instants as `toISOString` writes them. */
+function buildRecordJson(recordType: RecordType): string {
   const columns: Record<string, PgColumn> = getTableColumns(recordTables[recordType]);
-  return Object.fromEntries(
-    Object.entries(columns)
-      .filter(([name]) => name in recordSchemas[recordType].shape)
-      .map(([name, column]) => [
-        name,
-        is(column, PgTimestamp)
-          ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-          : column,
-      ]),
+  const fields = Object.keys(recordSchemas[recordType].shape).map((name) =>
+    is(columns[name], PgTimestamp)
+      ? `'${name}', to_char(${getColumnName(name)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+      : `'${name}', ${getColumnName(name)}`,
   );
+  return `json_build_object(${fields.join(', ')})`;
+}
+
+function buildStatementParts(recordType: RecordType): Record<StatementPart, SQL> {
+  const table = recordTables[recordType];
+  const tableName = `"${getTableName(table)}"`;
+  const columns = Object.entries<PgColumn>(getTableColumns(table));
+  const names = columns.map(([name]) => getColumnName(name));
+  const definitions = columns.map(([name, column]) => `"${name}" ${column.getSQLType()}`);
+  return {
+    select: sql.raw(`
+      select '${recordType}' as "recordType", ${buildRecordJson(recordType)} as record,
+        ${recordType === 'shelf' ? 'id' : 'shelf_id'} as "shelfId", revision,
+        writer_session_id as "writerSessionId"
+      from ${tableName}`),
+    insert: sql.raw(`insert into ${tableName} (${names.join(', ')})`),
+    definitions: sql.raw(definitions.join(', ')),
+    onConflict: sql.raw(`
+      on conflict (id) do update set ${names.map((name) => `${name} = excluded.${name}`).join(', ')}
+      where ${tableName}.shelf_id = excluded.shelf_id`),
+  };
+}
+
+// Built once from the schema: building these queries and mapping their rows with Drizzle was the
+// largest CPU cost of a sync request. They hold only names from the schema; values are parameters.
+const statementParts = Object.fromEntries(
+  RECORD_TYPES.map((recordType) => [recordType, buildStatementParts(recordType)]),
+) as Record<RecordType, Record<StatementPart, SQL>>;
+
+/** A query without a `where` clause that returns `VersionRow`s. */
+export function getVersionQuery(recordType: RecordType): SQL {
+  return statementParts[recordType].select;
 }
 
 export async function selectVersions<Type extends RecordType>(
   database: Queryable,
   recordType: Type,
   condition: SQL | undefined,
-): Promise<StoredVersion<RecordsByType[Type]>[]> {
-  const table: (typeof recordTables)[RecordType] = recordTables[recordType];
-  const rows: StoredVersion<object>[] = await database
-    .select({
-      record: getRecordFields(recordType),
-      shelfId: getShelfIdColumn(recordType),
-      revision: table.revision,
-      writerSessionId: table.writerSessionId,
-    })
-    .from(table)
-    .where(condition);
-  return rows as StoredVersion<RecordsByType[Type]>[];
+): Promise<VersionRow<Type>[]> {
+  const query = sql`${getVersionQuery(recordType)} where ${condition}`;
+  const { rows }: { rows: object[] } = await database.execute(query);
+  return rows as VersionRow<Type>[];
 }
 
-/**
- * Inserts or replaces `versions` with one statement and one JSON parameter, which is several
- * times faster than binding each value of 1,000 rows.
- */
+/** Inserts or replaces `versions` with one statement and one JSON parameter. */
 export async function upsertVersions(
   transaction: Queryable,
   recordType: Exclude<RecordType, 'shelf'>,
-  versions: StoredVersion<object>[],
+  versions: (StoredVersion<object> & { revision: number })[],
 ): Promise<void> {
   if (versions.length === 0) return;
-  const table = recordTables[recordType];
-  const columns = Object.entries<PgColumn>(getTableColumns(table));
-  const definitions = columns.map(
-    ([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`,
-  );
+  const { insert, definitions, onConflict } = statementParts[recordType];
   const rows = JSON.stringify(
-    versions.map(({ record, ...metadata }) => Object.assign(metadata, record)),
+    versions.map(({ record, shelfId, revision, writerSessionId }) => ({
+      shelfId,
+      revision,
+      writerSessionId,
+      ...record,
+    })),
   );
-  const { rowCount } = await transaction
-    .insert(table)
-    .select(
-      sql`select * from json_to_recordset(${rows}) as sent(${sql.join(definitions, sql`, `)})`,
-    )
-    .onConflictDoUpdate({
-      target: table.id,
-      set: Object.fromEntries(
-        columns.map(([name]) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
-      ),
-      setWhere: sql`${table.shelfId} = excluded.shelf_id`,
-    });
+  const { rowCount } = await transaction.execute(
+    sql`${insert} select * from json_to_recordset(${rows}) as sent(${definitions}) ${onConflict}`,
+  );
   if (rowCount !== versions.length) {
     // The retry of this request finds the other shelf's row and rejects the record.
     throw new Error(`Another shelf concurrently inserted the id of a sent ${recordType} record.`);

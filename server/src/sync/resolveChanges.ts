@@ -1,4 +1,4 @@
-import { and, gt, not, sql } from 'drizzle-orm';
+import { and, eq, gt, not, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database/connection.js';
 import type { Role } from '../sharing/roles.js';
@@ -19,7 +19,7 @@ import {
   type RecordsByType,
   type RecordType,
 } from './records.js';
-import { externalCounts, readings } from './schema.js';
+import { books, externalCounts, readings } from './schema.js';
 
 export interface WriteContext {
   transaction: Queryable;
@@ -53,7 +53,12 @@ function getBookId({ record }: Change): string | null {
   return 'bookId' in record ? record.bookId : null;
 }
 
-function findRejection(context: WriteContext, draft: ShelfDraft, change: Change): Rejection | null {
+function findRejection(
+  context: WriteContext,
+  draft: ShelfDraft,
+  liveBookIds: Set<string>,
+  change: Change,
+): Rejection | null {
   const { recordType, record } = change;
   const bookId = getBookId(change);
   if (
@@ -63,7 +68,7 @@ function findRejection(context: WriteContext, draft: ShelfDraft, change: Change)
   ) {
     return createRejection(change, 'wrong_shelf', `The record is not on shelf ${context.shelfId}.`);
   }
-  if (bookId !== null && draft.book.getCurrent(bookId) === undefined) {
+  if (bookId !== null && !liveBookIds.has(bookId) && !draft.book.getCurrent(bookId)) {
     return createRejection(change, 'missing_parent', `Book ${bookId} is not on the server.`);
   }
   const deletesShelf = record.deleted && (recordType === 'child' || recordType === 'shelf');
@@ -71,6 +76,17 @@ function findRejection(context: WriteContext, draft: ShelfDraft, change: Change)
     return createRejection(change, 'owner_only', `Only the owner can delete the ${recordType}.`);
   }
   return null;
+}
+
+async function findLiveBookIds(
+  { transaction, shelfId }: WriteContext,
+  bookIds: string[],
+): Promise<Set<string>> {
+  if (bookIds.length === 0) return new Set();
+  const { rows } = await transaction.execute<{ id: string }>(sql`
+    select id from ${books}
+    where ${isAnyOf(books.id, bookIds)} and ${eq(books.shelfId, shelfId)} and not deleted`);
+  return new Set(rows.map(({ id }) => id));
 }
 
 /** The added millisecond makes the restored version win over the deletion everywhere. */
@@ -167,13 +183,16 @@ export async function resolveChanges(
   }
   const mergeTargetIds = draft.book.listCurrent().flatMap((book) => book.mergedIntoBookId ?? []);
   const referencedBookIds = changes.flatMap((change) => getBookId(change) ?? []);
-  await loadMergeChains(draft.book, [...mergeTargetIds, ...referencedBookIds]);
+  // A live book needs neither a merge followed nor restoring, so the draft does not load it.
+  const liveBookIds = await findLiveBookIds(context, referencedBookIds);
+  const otherBookIds = referencedBookIds.filter((id) => !liveBookIds.has(id));
+  await loadMergeChains(draft.book, [...mergeTargetIds, ...otherBookIds]);
 
   const rejections: Rejection[] = [];
   function takeValidRecords<Type extends RecordType>(recordType: Type): RecordsByType[Type][] {
     const validChanges = changes.filter((change) => {
       if (change.recordType !== recordType) return false;
-      const rejection = findRejection(context, draft, change);
+      const rejection = findRejection(context, draft, liveBookIds, change);
       if (rejection) rejections.push(rejection);
       return rejection === null;
     });

@@ -36,6 +36,7 @@ export interface WriteResult {
 
 interface NewVersion extends StoredVersion<RecordsByType[RecordType]> {
   recordType: RecordType;
+  revision: number;
 }
 
 async function storeVersions(

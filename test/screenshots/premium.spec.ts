@@ -82,6 +82,18 @@ test('passes', async ({ openPhone, serverUrl }) => {
   await buySelectedPass(page);
   await captureWithText(page, 'Your pass', 'active');
 
+  const otherPage = await openPhone({ data: 'sample' });
+  const storeAccount = await page.evaluate(() =>
+    window.preview.services.billing.account.getState(),
+  );
+  await otherPage.evaluate(
+    (state) => window.preview.services.billing.account.setState(state),
+    storeAccount,
+  );
+  await openPremium(otherPage);
+  await createAccountForPass(otherPage);
+  await captureWithText(otherPage, /on another account/, 'held-by-other-account');
+
   await expirePass(page, serverUrl);
   await launchApp(page);
   await openPremium(page);
@@ -127,7 +139,6 @@ test('reports', async ({ openPhone, serverUrl }) => {
     .first()
     .click();
   await captureWithText(page, /^You read to Hana/, 'report');
-  await captureWithText(page, 'Most read', 'report-middle');
   await captureWithText(page, /written by AI/, 'report-end');
 
   await expirePass(page, serverUrl);

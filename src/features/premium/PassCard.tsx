@@ -14,16 +14,19 @@ import { spacing } from '@/theme/tokens';
 
 import { includesReports, STORE_NAMES, TIER_NAMES } from './tiers';
 import { useOpenUrl } from './useOpenUrl';
+import { useAreReportsOffered } from './useTierList';
 
 function Introduction(): ReactElement {
+  const areReportsOffered = useAreReportsOffered();
   return (
     <View style={styles.introduction}>
-      <Illustration name="report" />
+      <Illustration name={areReportsOffered ? 'report' : 'cloud'} />
       <Text role="heading" variant="heading" align="center">
-        See what story time added up to
+        {areReportsOffered ? 'See how story time adds up' : 'Room for every cover'}
       </Text>
       <Text tone="secondary" align="center">
-        A pass adds monthly reports and room for more photos. Everything else stays free.
+        A pass adds {areReportsOffered && 'monthly reports and '}room for more photos. Everything
+        else stays free.
       </Text>
     </View>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { useAnnouncement } from '@/components/useAnnouncement';
@@ -47,7 +48,7 @@ const NOTICES: Record<PurchaseOutcome, Notice> = {
   heldByOtherAccount: {
     tone: 'warning',
     title: 'Your pass is on another account',
-    message: 'Restore purchase moves it to this one.',
+    message: 'A pass belongs to one account at a time.',
   },
   nothingToRestore: {
     title: 'Nothing to restore',
@@ -55,7 +56,7 @@ const NOTICES: Record<PurchaseOutcome, Notice> = {
   },
   restoreNeedsAccount: {
     title: 'We found your pass',
-    message: 'Sign in with your recovery code to use it, or turn on sharing to start over.',
+    message: 'It needs an Oncemore account.',
   },
   restoreFailed: {
     tone: 'danger',
@@ -66,11 +67,20 @@ const NOTICES: Record<PurchaseOutcome, Notice> = {
 
 interface PurchaseNoticeProps {
   outcome: PurchaseOutcome;
+  onRestore: () => void;
   onDismiss?: () => void;
 }
 
-export function PurchaseNotice({ outcome, onDismiss }: PurchaseNoticeProps): ReactElement {
+/** The notice is pinned above the button, so with large text it must leave room for the screen. */
+const MAX_WINDOW_FRACTION = 0.35;
+
+export function PurchaseNotice({
+  outcome,
+  onRestore,
+  onDismiss,
+}: PurchaseNoticeProps): ReactElement {
   const navigation = useNavigation();
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
   const notice = NOTICES[outcome];
   // The banner announces its own errors.
   useAnnouncement(notice.tone === 'danger' ? undefined : notice.title);
@@ -81,5 +91,12 @@ export function PurchaseNotice({ outcome, onDismiss }: PurchaseNoticeProps): Rea
       onPress: () => navigation.navigate('TurnOnSharing'),
     },
   };
-  return <Banner {...notice} {...accountActions} onDismiss={onDismiss} />;
+  const moveAction = outcome === 'heldByOtherAccount' && {
+    action: { label: 'Move it here', onPress: onRestore },
+  };
+  return (
+    <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+      <Banner {...notice} {...accountActions} {...moveAction} onDismiss={onDismiss} />
+    </ScrollView>
+  );
 }

@@ -8,9 +8,9 @@ export const TIER_NAMES: Record<PaidTier, string> = {
 };
 
 export const TIER_BENEFITS: Record<PaidTier, string[]> = {
-  silver: ['5,000 cover photos shared with your family, up from 500'],
+  silver: ['Sync 5,000 cover photos, up from 500'],
   gold: ['A report for each child every month, starting with last month', 'Everything in Silver'],
-  platinum: ['Reports for the past 12 months, right away', 'Everything in Gold'],
+  platinum: ['Reports for the past 12 months, too', 'Everything in Gold'],
 };
 
 /** Each name fits after a preposition, as in "through the App Store". */
@@ -19,7 +19,7 @@ export const STORE_NAMES: Record<PurchaseProof['store'], string> = {
   google: 'Google Play',
 };
 
-export function includesReports(tier: Entitlement['tier'] | undefined): boolean {
+export function includesReports(tier: Entitlement['tier']): boolean {
   return tier === 'gold' || tier === 'platinum';
 }
 

@@ -1,9 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { fetchTierList, type TierList } from '@/api/passes';
+import type { TierList } from '@/api/passes';
 import type { TierOffer } from '@/services/Billing';
 import { useApp } from '@/state/AppContext';
 import { useIsOnline } from '@/state/hooks';
+
+import { useTierList } from './useTierList';
 
 export type OffersProblem = 'offline' | 'serverUnavailable' | 'storeUnavailable' | 'notOffered';
 
@@ -17,14 +19,9 @@ export type OffersState =
  * offered until `entitlementQuery` has told what the account and its family already pay for.
  */
 export function useOffers(entitlementQuery: UseQueryResult): OffersState {
-  const { httpClient, services } = useApp();
-  const { billing } = services;
+  const { billing } = useApp().services;
   const isOnline = useIsOnline();
-  const serverQuery = useQuery({
-    queryKey: ['tierList', billing.store],
-    queryFn: () => fetchTierList(httpClient, billing.store),
-    enabled: isOnline,
-  });
+  const serverQuery = useTierList();
   const storeQuery = useQuery({
     queryKey: ['storeOffers'],
     queryFn: () => billing.getTiers(),

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useAccount, useSync } from '@/features/sharing/syncHooks';
@@ -46,10 +47,20 @@ export function isAwaitingPurchase(outcome: PurchaseOutcome | null): boolean {
   return outcome === 'pending' || outcome === 'deliveryDelayed';
 }
 
+/** True if the customer has paid for a pass that this account does not have yet. */
+export function isAlreadyPaid(outcome: PurchaseOutcome | null): boolean {
+  return (
+    outcome === 'deliveryDelayed' ||
+    outcome === 'heldByOtherAccount' ||
+    outcome === 'restoreNeedsAccount'
+  );
+}
+
 /** Buys or restores a pass. Every failure becomes an outcome that the screen can explain. */
 export function usePurchase(): PurchaseState {
   const { services, httpClient, store } = useApp();
   const { billing } = services;
+  const navigation = useNavigation();
   const sync = useSync();
   const queryClient = useQueryClient();
   const isSignedIn = useAccount() !== null;
@@ -59,6 +70,8 @@ export function usePurchase(): PurchaseState {
   async function buyPass(tier: PaidTier, userId: string): Promise<PurchaseOutcome> {
     // The server writes the first report as soon as it learns of the purchase.
     await sync.syncNow();
+    // A long first upload must not open the store's sheet over another screen.
+    if (!navigation.isFocused()) return 'canceled';
     const result = await billing.purchase(tier, userId).catch(() => null);
     if (!result) return 'failed';
     if (result.status !== 'purchased') return result.status;

@@ -13,20 +13,19 @@ const AWAITED_PURCHASE_INTERVAL_MS = 10_000;
 
 type StatusesByToken = Map<string, DeliveryStatus>;
 
-interface DeliveryState {
-  isHeldByOtherAccount: boolean;
-}
+type DeliveryProblem = 'deliveryDelayed' | 'heldByOtherAccount';
 
 /**
  * Sends the store account's purchases to the server at launch, on foreground and on reconnect.
  * The store keeps every purchase, so one that was interrupted needs no queue on the phone.
+ * Returns what keeps a purchase from this account, if anything does.
  */
-export function usePurchaseDelivery(isAwaitingPurchase = false): DeliveryState {
+export function usePurchaseDelivery(isAwaitingPurchase = false): DeliveryProblem | null {
   const { services, httpClient, store } = useApp();
   const userId = useAccount()?.userId;
   const isOnline = useIsOnline();
 
-  const { data: statuses } = useQuery({
+  const { data: statuses, isError } = useQuery({
     queryKey: [...DELIVERY_QUERY_KEY, userId],
     queryFn: async ({ client: queryClient, queryKey }): Promise<StatusesByToken> => {
       const previous = queryClient.getQueryData<StatusesByToken>(queryKey);
@@ -49,5 +48,8 @@ export function usePurchaseDelivery(isAwaitingPurchase = false): DeliveryState {
     },
   });
 
-  return { isHeldByOtherAccount: [...(statuses?.values() ?? [])].includes('heldByOtherAccount') };
+  if (isError) return 'deliveryDelayed';
+  return [...(statuses?.values() ?? [])].includes('heldByOtherAccount')
+    ? 'heldByOtherAccount'
+    : null;
 }

@@ -26,7 +26,6 @@ export function ReportBookRow({ bookId, title, text }: ReportBookRowProps): Reac
       leading={<ReportCover bookId={bookId} title={title} size={ROW_COVER_SIZE} />}
       accessibilityLabel={`${currentTitle}. ${text}`}
       onPress={book && (() => navigation.navigate('BookDetail', { bookId: book.id }))}
-      hasChevron={book !== undefined}
     >
       <Text tone="secondary">{text}</Text>
     </ListRow>

@@ -6,98 +6,74 @@ import type { ReactElement } from 'react';
 
 import type { ReportEntry } from '@/api/reports';
 import { Banner } from '@/components/Banner';
-import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
-import { SkeletonList } from '@/components/SkeletonList';
 import { Text } from '@/components/Text';
 import { useApp } from '@/state/AppContext';
 import { useToday } from '@/state/hooks';
 
+import { NoReports } from './NoReports';
 import { ReportMonthRow } from './ReportMonthRow';
 import { formatMonthName } from './reportText';
-
-export type LoadStatus = 'loading' | 'offline' | 'failed' | 'current';
+import type { ReportListStatus } from './useReportListStatus';
 
 interface ReportListProps {
   /** One child's reports, latest month first. */
   reports: readonly ReportEntry[];
-  isCovered: boolean;
-  loadStatus: LoadStatus;
+  status: ReportListStatus;
   onRetry: () => void;
 }
 
-function NoReports({ isCovered, loadStatus, onRetry }: ReportListProps): ReactElement {
-  const navigation = useNavigation();
-  if (loadStatus === 'loading') return <SkeletonList label="Loading reports" />;
-  if (loadStatus === 'offline') {
-    const message = 'Once a report has loaded, it stays readable without a connection.';
-    return <EmptyState illustration="offline" title="You’re offline" message={message} />;
-  }
-  if (loadStatus === 'failed') {
-    return (
-      <EmptyState
-        illustration="error"
-        title="Couldn’t load the reports"
-        message="Oncemore isn’t answering right now."
-        action={{ label: 'Try again', onPress: onRetry }}
-      />
-    );
-  }
-  return isCovered ? (
-    <EmptyState
-      illustration="report"
-      title="The first report is on its way"
-      message="It appears here soon after this shelf has reached Oncemore."
-      action={{ label: 'Check again', onPress: onRetry }}
-    />
-  ) : (
-    <EmptyState
-      illustration="report"
-      title="A look back at every month"
-      message="With a Gold pass you get the month’s favorites, your reading days and what to try next."
-      action={{ label: 'See passes', onPress: () => navigation.navigate('Premium') }}
-    />
-  );
-}
-
-function StatusNotice({ isCovered, loadStatus, onRetry }: ReportListProps): ReactElement {
+function StatusNotice({ status, onRetry }: Omit<ReportListProps, 'reports'>): ReactElement {
   const navigation = useNavigation();
   const { dateFormatter } = useApp();
   const today = useToday();
-
-  if (loadStatus === 'offline') {
-    return (
-      <Banner icon={WifiOff} message="You’re offline. These reports are saved on this phone." />
-    );
-  }
-  if (loadStatus === 'failed') {
-    const action = { label: 'Try again', onPress: onRetry };
-    return <Banner tone="warning" message="Couldn’t check for new reports." action={action} />;
-  }
-  if (!isCovered) {
-    return (
-      <Banner
-        message="New reports need a Gold pass. The ones you have are yours to keep."
-        action={{ label: 'See passes', onPress: () => navigation.navigate('Premium') }}
-      />
-    );
-  }
   const nextDate = dateFormatter.formatMonthAndDay(startOfMonth(addMonths(today, 1)), today);
-  return (
-    <Text tone="secondary">
-      {formatMonthName(today)}’s report arrives {nextDate}.
-    </Text>
-  );
+
+  switch (status) {
+    case 'loading':
+      return <Text tone="secondary">Checking for new reports…</Text>;
+    case 'offline':
+      return (
+        <Banner icon={WifiOff} message="You’re offline. These reports are saved on this phone." />
+      );
+    case 'failed':
+      return (
+        <Banner
+          tone="warning"
+          message="Couldn’t check for new reports."
+          action={{ label: 'Try again', onPress: onRetry }}
+        />
+      );
+    case 'noPass':
+      return (
+        <Banner
+          message="New reports need a Gold pass. The ones you have are yours to keep."
+          action={{ label: 'See passes', onPress: () => navigation.navigate('Premium') }}
+        />
+      );
+    case 'notSynced':
+      return (
+        <Banner
+          message="This shelf isn’t syncing, so it gets no new reports."
+          action={{ label: 'Open Sharing', onPress: () => navigation.navigate('Sharing') }}
+        />
+      );
+    case 'covered':
+      return (
+        <Text tone="secondary">
+          {formatMonthName(today)}’s report arrives {nextDate}.
+        </Text>
+      );
+  }
 }
 
-export function ReportList(props: ReportListProps): ReactElement {
-  const { reports } = props;
-  if (reports.length === 0) return <NoReports {...props} />;
+export function ReportList({ reports, status, onRetry }: ReportListProps): ReactElement {
+  if (reports.length === 0) return <NoReports status={status} onRetry={onRetry} />;
 
   const years = [...new Set(reports.map(({ month }) => month.slice(0, 'YYYY'.length)))];
   return (
     <>
-      <StatusNotice {...props} />
+      <StatusNotice status={status} onRetry={onRetry} />
       {years.map((year) => (
         <ListGroup key={year} title={year}>
           {reports

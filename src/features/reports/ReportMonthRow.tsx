@@ -18,6 +18,10 @@ const UNWRITTEN_STATES: Record<UnwrittenReport['status'], { icon: LucideIcon; te
   failed: { icon: CircleAlert, text: 'We couldn’t write this report. Your readings are safe.' },
 };
 
+function bindNumbersToUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
+}
+
 export function ReportMonthRow({ report }: { report: ReportEntry }): ReactElement {
   const navigation = useNavigation();
   const month = parseMonth(report.month);
@@ -33,7 +37,7 @@ export function ReportMonthRow({ report }: { report: ReportEntry }): ReactElemen
   return (
     <ListRow
       title={monthName}
-      subtitle={totals}
+      subtitle={bindNumbersToUnits(totals)}
       leading={
         favorite && (
           <ReportCover bookId={favorite.bookId} title={favorite.title} size={ROW_COVER_SIZE} />

@@ -5,31 +5,29 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Skeleton } from '@/components/Skeleton';
 import { StackScreen } from '@/components/StackScreen';
-import { Text } from '@/components/Text';
 import { CoveredChildrenBanner } from '@/features/premium/CoveredChildrenBanner';
 import { OffersProblemBanner } from '@/features/premium/OffersProblemBanner';
 import { PassCard } from '@/features/premium/PassCard';
+import { PurchaseButton } from '@/features/premium/PurchaseButton';
 import { PurchaseNotice } from '@/features/premium/PurchaseNotice';
 import { RenewalTerms } from '@/features/premium/RenewalTerms';
 import { TierCard } from '@/features/premium/TierCard';
-import { formatPrice, TIER_NAMES } from '@/features/premium/tiers';
+import { TIER_NAMES } from '@/features/premium/tiers';
 import { useEntitlement } from '@/features/premium/useEntitlement';
 import { useOffers } from '@/features/premium/useOffers';
-import { isAwaitingPurchase, usePurchase } from '@/features/premium/usePurchase';
+import { isAlreadyPaid, isAwaitingPurchase, usePurchase } from '@/features/premium/usePurchase';
 import { usePurchaseDelivery } from '@/features/premium/usePurchaseDelivery';
-import { useAccount } from '@/features/sharing/syncHooks';
-import type { PaidTier, TierOffer } from '@/services/Billing';
+import type { PaidTier } from '@/services/Billing';
 import { useApp } from '@/state/AppContext';
 import { radius, spacing } from '@/theme/tokens';
 
 export function PremiumScreen(): ReactElement {
   const navigation = useNavigation();
   const { billing } = useApp().services;
-  const account = useAccount();
   const { entitlement, query: entitlementQuery } = useEntitlement();
   const offersState = useOffers(entitlementQuery);
   const { start, runningAction, outcome, dismissOutcome } = usePurchase();
-  const { isHeldByOtherAccount } = usePurchaseDelivery(isAwaitingPurchase(outcome));
+  const deliveryProblem = usePurchaseDelivery(isAwaitingPurchase(outcome));
   const [chosenTier, setChosenTier] = useState<PaidTier | null>(null);
 
   const currentTier = entitlement?.tier ?? 'none';
@@ -39,41 +37,31 @@ export function PremiumScreen(): ReactElement {
   const offers = canBuy && offersState.status === 'ready' ? offersState.offers : [];
   const preferredTier = chosenTier ?? (hasPass ? currentTier : 'gold');
   const selectedOffer = offers.find(({ tier }) => tier === preferredTier) ?? offers[0];
-  const isPurchaseBlocked = outcome === 'deliveryDelayed' || runningAction !== null;
-  const notice = outcome ?? (isHeldByOtherAccount && !hasPass ? 'heldByOtherAccount' : null);
+  const notice = outcome ?? (hasPass ? null : deliveryProblem);
+  const offerToBuy =
+    isAlreadyPaid(notice) || selectedOffer?.tier === currentTier ? undefined : selectedOffer;
 
-  function renderPurchaseButton(offer: TierOffer): ReactElement {
-    const name = TIER_NAMES[offer.tier];
-    if (!account) {
-      return (
-        <>
-          <Button
-            label={`Continue with ${name}`}
-            onPress={() => navigation.navigate('TurnOnSharing')}
-          />
-          <Text variant="secondary" align="center" maxFontSizeMultiplier={1.4}>
-            You’ll turn on sharing first, then confirm the price.
-          </Text>
-        </>
-      );
-    }
-    return (
-      <Button
-        label={`${hasPass ? 'Switch to' : 'Get'} ${name} for ${formatPrice(offer)}`}
-        isLoading={runningAction?.type === 'buy'}
-        isDisabled={isPurchaseBlocked}
-        onPress={() => start({ type: 'buy', tier: offer.tier, userId: account.userId })}
-      />
-    );
+  function restorePass(): void {
+    if (runningAction === null) start({ type: 'restore' });
   }
 
-  const offerToBuy = selectedOffer?.tier === currentTier ? undefined : selectedOffer;
   const footer = (notice ?? offerToBuy) && (
     <>
       {notice && (
-        <PurchaseNotice outcome={notice} onDismiss={outcome ? dismissOutcome : undefined} />
+        <PurchaseNotice
+          outcome={notice}
+          onRestore={restorePass}
+          onDismiss={outcome ? dismissOutcome : undefined}
+        />
       )}
-      {offerToBuy && renderPurchaseButton(offerToBuy)}
+      {offerToBuy && (
+        <PurchaseButton
+          offer={offerToBuy}
+          hasPass={hasPass}
+          runningAction={runningAction}
+          onStart={start}
+        />
+      )}
     </>
   );
 
@@ -110,7 +98,7 @@ export function PremiumScreen(): ReactElement {
         size="small"
         isLoading={runningAction?.type === 'restore'}
         isDisabled={runningAction !== null}
-        onPress={() => start({ type: 'restore' })}
+        onPress={restorePass}
       />
       {canBuy && offersState.status === 'ready' && <RenewalTerms tierList={offersState.tierList} />}
     </StackScreen>

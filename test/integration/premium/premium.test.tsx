@@ -47,6 +47,7 @@ describe('offers', () => {
     await screen.findByRole('button', { name: 'Get Silver for $1.99 a month' });
 
     expect(screen.getAllByRole('radio')).toHaveLength(1);
+    expect(screen.queryByText(/monthly reports/)).toBeNull();
   });
 
   test('says so when the server sells no tier', async () => {
@@ -123,6 +124,20 @@ describe('buying', () => {
     expect(screen.queryByText('Your pass')).toBeNull();
   });
 
+  test('does not open the store after the user has left during the upload', async () => {
+    const { phone } = await openPremium();
+    await screen.findByRole('button', { name: BUY_GOLD });
+    let finishUpload: () => void;
+    const upload = new Promise<void>((resolve) => (finishUpload = resolve));
+    phone.http.setHandler(() => upload.then(() => ({ status: 503 })));
+    await pressButton(BUY_GOLD);
+    await pressButton('Back');
+
+    await act(async () => finishUpload());
+
+    expect(phone.billing.account.getState().purchase).toBeNull();
+  });
+
   test('grants nothing that the server refuses', async () => {
     await openPremium({ replies: { '/purchases': buildErrorReply(422, 'invalid_purchase') } });
 
@@ -154,7 +169,16 @@ describe('later delivery', () => {
   test('does not let an undelivered pass be bought again', async () => {
     await buyWithoutDelivery();
 
-    expect(screen.getByRole('button', { name: BUY_GOLD })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: BUY_GOLD })).toBeNull();
+  });
+
+  test('still explains an undelivered purchase after a restart', async () => {
+    const { phone } = await buyWithoutDelivery();
+
+    await restartApp(phone);
+    await openSettingsRow(/^Premium/);
+
+    expect(await screen.findByText('Your purchase is safe')).toBeOnTheScreen();
   });
 
   test('delivers the purchase on reconnect', async () => {
@@ -225,7 +249,7 @@ describe('restoring', () => {
     expect(countRestores()).toBe(0);
     server.replies = {};
 
-    await pressButton('Restore purchase');
+    await pressButton('Move it here');
 
     expect(await findGoldPass()).toBeOnTheScreen();
     expect(countRestores()).toBe(1);

@@ -4,7 +4,13 @@ import type { PaidTier } from '@/services/Billing';
 
 import { buildBook } from '../../../dev/sampleData/recordBuilders';
 import type { HttpReply } from '../../../dev/standIns/httpAdapters';
-import { hana, hanaShelf, moonBook, twoChildren } from '../../fixtures/family';
+import {
+  buildMemberDocuments,
+  hana,
+  hanaShelf,
+  moonBook,
+  twoChildren,
+} from '../../fixtures/family';
 import { createPhone, launchApp, openTab, pressButton } from '../renderApp';
 
 export const USER_ID = '11111111-1111-4111-8111-111111111111';
@@ -79,13 +85,14 @@ export function buildErrorReply(status: number, code: string): HttpReply {
   return { status, data: { error: { code, message: code } } };
 }
 
-/** A phone with Hana and Ren, and a server that grants the tier of any purchase. */
+/** A phone on which Hana syncs and Ren does not, and a server that grants the tier of any purchase. */
 export async function createPremiumPhone({
   isSignedIn = true,
   books = [moonBook, badgerBook],
   ...serverState
 }: Partial<ServerState> & { isSignedIn?: boolean; books?: (typeof moonBook)[] } = {}) {
-  const documents = isSignedIn ? { account: { userId: USER_ID, displayName: 'Mom' } } : {};
+  const account = { userId: USER_ID, displayName: 'Mom' };
+  const documents = isSignedIn ? { account, ...buildMemberDocuments('owner') } : {};
   const phone = createPhone({ ...twoChildren, book: books }, documents);
   if (isSignedIn) await phone.tokenStore.setToken('session', 'session-token');
   const server: ServerState = {

@@ -109,6 +109,24 @@ describe('the list', () => {
     expect(await screen.findByRole('button', { name: 'Continue with Gold' })).toBeOnTheScreen();
   });
 
+  test('does not promise reports that the server does not sell', async () => {
+    await openReports({ isSignedIn: false, tiers: ['silver'] });
+
+    expect(
+      await screen.findByRole('heading', { name: 'Reports aren’t available' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('explains that a child who does not sync gets no reports', async () => {
+    await openReports();
+
+    await pressControl('radio', 'Ren');
+
+    expect(
+      await screen.findByRole('heading', { name: 'This shelf isn’t syncing' }),
+    ).toBeOnTheScreen();
+  });
+
   test('loads on retry after a failure', async () => {
     const { server } = await openReports({ replies: { '/reports': { status: 503 } } });
     await screen.findByRole('heading', { name: 'Couldn’t load the reports' });

@@ -1,4 +1,4 @@
-import { toCalendarDate } from '../calendarDate';
+import { parseCalendarDate, toCalendarDate } from '../calendarDate';
 import { countVisibleRecords } from '../commands/applyChanges';
 import { requireChildShelf } from '../commands/command';
 import { formatNumber } from '../formatCount';
@@ -61,11 +61,12 @@ function createTimeCheck(
 ): (time: ImportTime, isReading: boolean) => string | null {
   const today = toCalendarDate(now);
   const nowInstant = now.toISOString();
+  const birthInstant = child.birthday ? parseCalendarDate(child.birthday).toISOString() : '';
   return ({ date, instant }, isReading) => {
     if (instant === null ? date > today : instant > nowInstant) return `${date} is in the future.`;
     if (!isReading || child.birthday === null) return null;
-    const localDate = instant === null ? date : toCalendarDate(instant);
-    return localDate < child.birthday ? `${date} is before ${child.name}’s birthday.` : null;
+    const isBeforeBirthday = instant === null ? date < child.birthday : instant < birthInstant;
+    return isBeforeBirthday ? `${date} is before ${child.name}’s birthday.` : null;
   };
 }
 

@@ -1,4 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 
 import { sortBooks } from '../bookSort';
@@ -14,11 +13,11 @@ type ExportRow = Partial<Record<ColumnName, string>>;
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
+const MILLISECONDS_PER_MINUTE = 60_000;
 const LIST_NAMES = { read: 'Read', want: 'Want to Read' };
 
-/** The prefix keeps "-05:00" from being read as a formula. */
-function formatTimeZone(date: Date): string {
-  const offset = Math.round(-date.getTimezoneOffset());
+/** `offset` is in minutes. The prefix keeps "-05:00" from being read as a formula. */
+function formatTimeZone(offset: number): string {
   const [hours, minutes] = [Math.floor(Math.abs(offset) / 60), Math.abs(offset) % 60].map((part) =>
     String(part).padStart(2, '0'),
   );
@@ -26,9 +25,11 @@ function formatTimeZone(date: Date): string {
 }
 
 function getTimeCells(instant: Instant): ExportRow {
-  const localTime = new Date(instant);
-  const [date, time] = lightFormat(localTime, 'yyyy-MM-dd HH:mm:ss').split(' ');
-  return { date, time, timeZone: formatTimeZone(localTime) };
+  const utcTime = new Date(instant);
+  const offset = Math.round(-utcTime.getTimezoneOffset());
+  const localTime = new Date(utcTime.getTime() + offset * MILLISECONDS_PER_MINUTE);
+  const [date, time] = localTime.toISOString().split(/[T.]/);
+  return { date, time, timeZone: formatTimeZone(offset) };
 }
 
 /** `parentId` is a book's id or a shelf's id. */

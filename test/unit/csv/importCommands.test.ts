@@ -249,6 +249,7 @@ describe('undo', () => {
 describe('rules', () => {
   test.each([
     ['2022-01-09', '2022-01-09 is before Hana’s birthday.'],
+    ['2022-01-09 23:59', '2022-01-09 is before Hana’s birthday.'],
     ['2026-06-16', '2026-06-16 is in the future.'],
     ['2026-06-15 19:31', '2026-06-15 is in the future.'],
   ])('skips a row dated %s', async (date, reason) => {

@@ -1,6 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -37,9 +44,13 @@ export function SwipeRow({
     { label: 'Delete', icon: Trash, tone: 'danger', onPress: onDelete } as const,
   ].filter((action) => action.onPress);
 
-  useEffect(() => {
+  const closeAtOnce = useEffectEvent(() => {
+    if (!isRevealed) return;
     swipeableRef.current?.reset();
-  }, [resetKey]);
+    // `reset` leaves the tap-to-close gesture enabled, which would cancel presses in the row.
+    swipeableRef.current?.close();
+  });
+  useEffect(() => closeAtOnce(), [resetKey]);
 
   if (actions.length === 0) {
     return <>{children}</>;

@@ -17,11 +17,12 @@ import { ACCENT_COLORS, BOOK_LISTS, MOODS } from './records';
 
 // Each schema takes a form's text and gives a record's value. Messages are shown beside the field.
 
-/** U+0000 and unpaired surrogates, which pasted text can hold and PostgreSQL cannot store. */
-const UNSTORABLE_CHARACTERS = /[\0\p{Cs}]/gu;
+// Metro's Babel preset mistranslates `\p{Cs}`, so surrogate pairs are matched explicitly.
+const SURROGATE_PAIR_OR_UNSTORABLE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 
+/** Trims, and removes U+0000 and unpaired surrogates, which PostgreSQL cannot store. */
 export function cleanText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, '').trim();
+  return text.replace(SURROGATE_PAIR_OR_UNSTORABLE, '$1').trim();
 }
 
 export function countCodePoints(text: string): number {

@@ -33,7 +33,9 @@ export function DatePickerDialog(props: DatePickerProps): ReactElement {
             {title}
           </Text>
           <DateTimePicker
-            display="spinner"
+            // The wheels of the `datetime` mode have no month or year.
+            display={mode === 'datetime' ? 'inline' : 'spinner'}
+            accentColor={colors.accent}
             mode={mode}
             value={value}
             minimumDate={minimumDate}

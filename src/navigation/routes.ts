@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Book, BookList } from '@/domain/records';
+import type { BookOptionValues } from '@/features/addBook/useDefaultBookOptions';
 import type { AddBookMethod } from '@/state/preferences';
 
 import type { BackupRouteParams } from './backupScreens';
@@ -22,12 +23,11 @@ export type TabRouteParams = {
 type CoreRouteParams = {
   /** First launch on a phone with no child, else the tabs. */
   Home: NavigatorScreenParams<TabRouteParams> | undefined;
-  AddBook: { method?: AddBookMethod; list?: BookList } | undefined;
+  /** A new `formKey` starts the screen afresh. */
+  AddBook: { method?: AddBookMethod; list?: BookList; formKey?: string } | undefined;
   ManualBook: {
-    details: Partial<
-      Pick<Book, 'isbn' | 'title' | 'author' | 'publisher' | 'coverUrl' | 'coverPhotoId'>
-    >;
-    list?: BookList;
+    details: Partial<Pick<Book, 'isbn' | 'title' | 'author' | 'publisher' | 'coverUrl'>>;
+    options: BookOptionValues;
   };
   BookDetail: { bookId: string };
   EditBook: { bookId: string };

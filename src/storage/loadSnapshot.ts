@@ -7,11 +7,13 @@ import {
   migrateEntries,
   type StorageEntries,
 } from './migrations';
+import { readValuesSeparately } from './readValues';
 import { EMPTY_SNAPSHOT, type Snapshot } from './snapshot';
 
 export interface CorruptStorage {
   status: 'corrupt';
   readableSnapshot: Snapshot;
+  /** The value is empty if the storage did not return it. */
   unreadableEntries: StorageEntries;
 }
 
@@ -23,7 +25,8 @@ export type LoadResult = { status: 'loaded'; snapshot: Snapshot } | LoadFailure;
 async function readEntries(storage: KeyValueStorage): Promise<StorageEntries> {
   const keys = (await storage.getAllKeys()).filter(isLayoutKey);
   if (keys.length === 0) return {};
-  const values = await storage.getMany(keys);
+  const values = await storage.getMany(keys).catch(() => readValuesSeparately(storage, keys));
+  if (keys.every((key) => values[key] === null)) throw new Error('No stored value can be read.');
   // A listed key without a value is unreadable, and so is the empty string.
   return Object.fromEntries(keys.map((key) => [key, values[key] ?? '']));
 }

@@ -3,21 +3,14 @@ import type { KeyValueStorage } from '@/services/KeyValueStorage';
 import { getEmptyValue, LAYOUT_VERSION_KEY, serializeChanges } from './layout';
 import type { CorruptStorage } from './loadSnapshot';
 import { LAYOUT_VERSION } from './migrations';
+import { readValuesSeparately } from './readValues';
 import type { Snapshot } from './snapshot';
 
 const QUARANTINE_PREFIX = 'quarantine/';
 
 /** Returns every stored value as one JSON object. A value that cannot be read is null. */
 export async function exportRawData(storage: KeyValueStorage): Promise<string> {
-  const values: Record<string, string | null> = {};
-  // Each key is read alone, because one failing value rejects a whole `getMany`.
-  for (const key of await storage.getAllKeys()) {
-    values[key] = await storage.getMany([key]).then(
-      (result) => result[key] ?? null,
-      () => null,
-    );
-  }
-  return JSON.stringify(values);
+  return JSON.stringify(await readValuesSeparately(storage, await storage.getAllKeys()));
 }
 
 /**

@@ -114,6 +114,10 @@ export function OpenSheet({ onClose, isDirty = false, ...content }: OpenSheetPro
     return () => subscription.remove();
   }, []);
 
+  // A deep link can push a screen while the sheet is open.
+  const handleScreenBlur = useEffectEvent(requestClose);
+  useEffect(() => navigation?.addListener('blur', () => handleScreenBlur()), [navigation]);
+
   const renderLayer = useCallback(
     ({ children }: PropsWithChildren) => <SheetLayer sheetId={sheetId}>{children}</SheetLayer>,
     [sheetId],

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useRegistrationStack } from '../useRegistrationStack';
 import { ToastHost } from './ToastHost';
@@ -20,10 +20,14 @@ function selectPlacement(placements: ToastPlacement[]): ToastPlacement | undefin
 
 /** Shows one toast at a time, above `children` and any sheets among them. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [toast, setToast] = useState<(ToastOptions & { touchY: number | null }) | null>(null);
+  const lastTouchYRef = useRef<number | null>(null);
   const [placements, registerPlacement] = useRegistrationStack<ToastPlacement>();
   const controller = useMemo<ToastController>(
-    () => ({ showToast: (options) => setToast({ ...options }), hideToast: () => setToast(null) }),
+    () => ({
+      showToast: (options) => setToast({ ...options, touchY: lastTouchYRef.current }),
+      hideToast: () => setToast(null),
+    }),
     [],
   );
 
@@ -39,11 +43,19 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={controller}>
       <RegisterToastPlacementContext value={registerPlacement}>
-        {children}
+        <View
+          onTouchStart={(event) => {
+            lastTouchYRef.current = event.nativeEvent.pageY;
+          }}
+          style={styles.content}
+        >
+          {children}
+        </View>
       </RegisterToastPlacementContext>
       {toast && (
         <ToastHost
           toast={toast}
+          touchY={toast.touchY}
           placement={selectPlacement(placements)}
           onHide={controller.hideToast}
         />
@@ -51,3 +63,5 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     </ToastContext>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -57,10 +57,10 @@ export function addChild(
 
 export function editChild(
   context: CommandContext,
-  { shelfId, ...fields }: ChildFields & { shelfId: string },
+  { shelfId, ...fields }: Partial<ChildFields> & { shelfId: string },
 ): RecordChange[] {
   const { child } = requireChildShelf(context.library, shelfId);
-  if (fields.birthday !== null && fields.birthday !== child.birthday) {
+  if (fields.birthday && fields.birthday !== child.birthday) {
     assertNoEarlierReading(context, shelfId, fields.birthday);
     assertNotFutureBirthday(context, fields.birthday);
   }

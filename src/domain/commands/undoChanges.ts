@@ -1,5 +1,7 @@
+import { UNDONE_IMPORT_TIME } from '../csv/importedRecords';
 import { findRecord, type Library } from '../library/library';
 import type { RecordChange } from '../recordChange';
+import type { RecordType } from '../records';
 import type { CommandContext } from './command';
 
 export interface ExecutedCommand {
@@ -16,6 +18,11 @@ function getPreviousFields(previous: object, next: object): object {
   );
 }
 
+/** The time keeps a book that the user never meant to add out of Recently Deleted. */
+function getRemovalFields(recordType: RecordType): object {
+  return recordType === 'book' ? { deleted: true, addedAt: UNDONE_IMPORT_TIME } : { deleted: true };
+}
+
 /**
  * Deletes the records that `commands` created and resets the fields that they changed. Edits to
  * other fields since then are kept. `commands` are in order of execution.
@@ -29,7 +36,7 @@ export function undoChanges(
       const current = findRecord(library, recordType, record.id);
       if (!current) return [];
       const previous = findRecord(previousLibrary, recordType, record.id);
-      const fields = previous ? getPreviousFields(previous, record) : { deleted: true };
+      const fields = previous ? getPreviousFields(previous, record) : getRemovalFields(recordType);
       return [{ recordType, record: { ...current, ...fields } } as RecordChange];
     }),
   );

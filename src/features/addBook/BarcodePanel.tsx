@@ -2,11 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { OpenSheetIdsContext } from '@/components/sheet/sheetContexts';
 import { Text } from '@/components/Text';
 import { useIsForeground } from '@/features/shell/useIsForeground';
 import { useApp } from '@/state/AppContext';
@@ -24,12 +25,14 @@ const OTHER_BARCODE_HINT =
 interface BarcodePanelProps {
   /** Leaves room for a result below the camera. */
   isCompact: boolean;
+  isPaused: boolean;
   onIsbn: (isbn: string) => void;
   onSearchByKeyword: () => void;
 }
 
 export function BarcodePanel({
   isCompact,
+  isPaused,
   onIsbn,
   onSearchByKeyword,
 }: BarcodePanelProps): ReactElement | null {
@@ -37,7 +40,8 @@ export function BarcodePanel({
   const { barcodeScanner, links } = useApp().services;
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
-  const isActive = useIsForeground() && isFocused;
+  const isBehindSheet = useContext(OpenSheetIdsContext).length > 0;
+  const isActive = useIsForeground() && isFocused && !isBehindSheet && !isPaused;
   const { handleScan, hasSeenOtherBarcode } = useScanHandler(isActive, onIsbn);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);

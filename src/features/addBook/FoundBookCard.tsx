@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useLayoutEffect } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { type ReactElement, useEffect, useLayoutEffect } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -20,13 +20,26 @@ import type { BookOptionValues } from './useDefaultBookOptions';
 interface FoundBookCardProps {
   book: FoundBook;
   onDismiss: () => void;
+  /** Reports whether the user is entering a photo or note that another book would replace. */
+  onEditingChange: (isEditing: boolean) => void;
 }
 
-export function FoundBookCard({ book, onDismiss }: FoundBookCardProps): ReactElement {
+export function FoundBookCard({
+  book,
+  onDismiss,
+  onEditingChange,
+}: FoundBookCardProps): ReactElement {
   const credits = formatCredits(book);
   const { setValue } = useFormContext<BookOptionValues>();
   const initialPhotoId = book.coverPhotoId ?? null;
   const photoPicker = useCoverPhotoPicker(initialPhotoId);
+
+  const note = useWatch<BookOptionValues, 'note'>({ name: 'note' });
+  const isEditing = photoPicker.isPicking || photoPicker.isPhotoNew || note !== '';
+  useEffect(() => {
+    onEditingChange(isEditing);
+    return () => onEditingChange(false);
+  }, [isEditing, onEditingChange]);
 
   // The form keeps its other choices from one book to the next.
   useLayoutEffect(() => setValue('coverPhotoId', initialPhotoId), [setValue, initialPhotoId]);

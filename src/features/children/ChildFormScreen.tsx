@@ -7,6 +7,7 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { StackScreen } from '@/components/StackScreen';
 import type { ChildFields } from '@/domain/commands/childCommands';
+import { pickEditedFields } from '@/features/forms/pickEditedFields';
 import { useDiscardGuard } from '@/features/forms/useDiscardGuard';
 import { useFormSubmission } from '@/features/forms/useFormSubmission';
 import { AccentScope } from '@/theme/AccentScope';
@@ -19,7 +20,7 @@ interface ChildFormScreenProps {
   title: string;
   saveLabel: string;
   child?: ChildFields;
-  onSave: (fields: ChildFields) => Promise<unknown>;
+  onSave: (fields: ChildFields, editedFields: Partial<ChildFields>) => Promise<unknown>;
   /** Shown below the fields. */
   children?: ReactNode;
 }
@@ -35,10 +36,11 @@ export function ChildFormScreen({
   const form = useChildForm(child);
   const [name, accentColor] = useWatch({ control: form.control, name: ['name', 'accentColor'] });
   const { submitForm } = useFormSubmission(form);
-  const { discardDialog, allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { isDirty, dirtyFields } = form.formState;
+  const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
 
   async function saveChild(fields: ChildFields): Promise<void> {
-    await onSave(fields);
+    if (isDirty) await onSave(fields, pickEditedFields(fields, dirtyFields));
     allowLeaving();
     navigation.goBack();
   }

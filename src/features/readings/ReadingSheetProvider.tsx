@@ -41,6 +41,9 @@ export function ReadingSheetProvider({ children }: { children: ReactNode }): Rea
     request?.readingId ? findRecord(library, 'reading', request.readingId) : undefined,
   );
 
+  // Sync deleted the book. The sheet must not open again if the book is restored.
+  if (request && !child) setRequest(null);
+
   return (
     <ReadingSheetContext value={controller}>
       {children}

@@ -6,6 +6,7 @@ import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { StackScreen } from '@/components/StackScreen';
 import { bookOptionsFormSchema } from '@/domain/fieldSchemas';
+import { normalizeIsbn } from '@/domain/isbn';
 import { BarcodePanel } from '@/features/addBook/BarcodePanel';
 import { FoundBookCard } from '@/features/addBook/FoundBookCard';
 import { KeywordResults } from '@/features/addBook/KeywordResults';
@@ -16,7 +17,7 @@ import { useBookSelection } from '@/features/addBook/useBookSelection';
 import { useDefaultBookOptions } from '@/features/addBook/useDefaultBookOptions';
 import { type SaveMode, useSaveNewBook } from '@/features/addBook/useSaveNewBook';
 import { useFormSubmission } from '@/features/forms/useFormSubmission';
-import type { RootRouteParams, ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { useApp } from '@/state/AppContext';
 import { useDocument } from '@/state/hooks';
 import { type AddBookMethod, addBookMethodDocument } from '@/state/preferences';
@@ -26,10 +27,15 @@ const METHOD_OPTIONS = [
   { value: 'barcode', label: 'Barcode' },
 ] as const;
 
-export function AddBookScreen({ route, navigation }: ScreenProps<'AddBook'>): ReactElement {
+export function AddBookScreen(props: ScreenProps<'AddBook'>): ReactElement {
+  return <AddBookForm key={props.route.params?.formKey} {...props} />;
+}
+
+function AddBookForm({ route, navigation }: ScreenProps<'AddBook'>): ReactElement {
   const { store } = useApp();
   const lastMethod = useDocument(addBookMethodDocument);
-  const [method, setMethod] = useState(route.params?.method ?? lastMethod);
+  const method = route.params?.method ?? lastMethod;
+  const [isEditingBook, setIsEditingBook] = useState(false);
   const [keywords, setKeywords] = useState('');
   const { selection, selectIsbn, selectResult, clearSelection, deletedBookSheet } =
     useBookSelection();
@@ -42,13 +48,18 @@ export function AddBookScreen({ route, navigation }: ScreenProps<'AddBook'>): Re
 
   function changeMethod(nextMethod: AddBookMethod): void {
     clearSelection();
-    setMethod(nextMethod);
+    setKeywords('');
+    navigation.setParams({ method: nextMethod });
     void store.writeDocument(addBookMethodDocument, () => nextMethod);
   }
 
-  function enterManually(details: RootRouteParams['ManualBook']['details']): void {
-    clearSelection();
-    navigation.navigate('ManualBook', { details, list: form.getValues('list') });
+  function enterManually(): void {
+    const isbn = selection?.isbn ?? normalizeIsbn(keywords);
+    const typedDetails = isbn === null ? { title: keywords } : { isbn };
+    navigation.navigate('ManualBook', {
+      details: foundBook ?? typedDetails,
+      options: form.getValues(),
+    });
   }
 
   function saveFoundBook(mode: SaveMode): void {
@@ -63,11 +74,6 @@ export function AddBookScreen({ route, navigation }: ScreenProps<'AddBook'>): Re
   }
 
   const isSearching = method === 'keyword' && !selection;
-  const typedDetails = selection
-    ? { isbn: selection.isbn }
-    : isSearching
-      ? { title: keywords }
-      : {};
 
   return (
     <FormProvider {...form}>
@@ -92,6 +98,7 @@ export function AddBookScreen({ route, navigation }: ScreenProps<'AddBook'>): Re
         {method === 'barcode' && (
           <BarcodePanel
             isCompact={selection !== null}
+            isPaused={isEditingBook}
             onIsbn={selectIsbn}
             onSearchByKeyword={() => changeMethod('keyword')}
           />
@@ -105,32 +112,28 @@ export function AddBookScreen({ route, navigation }: ScreenProps<'AddBook'>): Re
             autoFocus={keywords === ''}
           />
         )}
-        <ManualEntryButtons
-          onIsbn={selectIsbn}
-          onEnterManually={() =>
-            enterManually(
-              foundBook
-                ? { ...foundBook, coverPhotoId: form.getValues('coverPhotoId') }
-                : typedDetails,
-            )
-          }
-        />
+        <ManualEntryButtons onIsbn={selectIsbn} onEnterManually={enterManually} />
         {isSearching && (
           <KeywordResults
             keywords={keywords}
             onSelect={selectResult}
-            onEnterManually={() => enterManually(typedDetails)}
+            onEnterManually={enterManually}
           />
         )}
         {foundBook && (
-          <FoundBookCard key={foundBook.isbn} book={foundBook} onDismiss={clearSelection} />
+          <FoundBookCard
+            key={foundBook.isbn}
+            book={foundBook}
+            onDismiss={clearSelection}
+            onEditingChange={setIsEditingBook}
+          />
         )}
         {selection && selection.status !== 'found' && (
           <LookupStatus
             status={selection.status}
             subject={`ISBN ${selection.isbn}`}
             onRetry={selection.retry}
-            onEnterManually={() => enterManually(typedDetails)}
+            onEnterManually={enterManually}
           />
         )}
         {deletedBookSheet}

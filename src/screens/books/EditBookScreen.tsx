@@ -14,6 +14,7 @@ import type { Book } from '@/domain/records';
 import { BookDetailsFields } from '@/features/books/BookDetailsFields';
 import { SourceNoteField } from '@/features/books/SourceNoteField';
 import { toDetailsFormValues } from '@/features/books/toDetailsFormValues';
+import { pickEditedFields } from '@/features/forms/pickEditedFields';
 import { useDiscardGuard } from '@/features/forms/useDiscardGuard';
 import { useFormSubmission } from '@/features/forms/useFormSubmission';
 import { CoverPhotoField } from '@/features/photos/CoverPhotoField';
@@ -41,11 +42,12 @@ function EditBookForm({ book }: { book: Book }): ReactElement {
       coverPhotoId: book.coverPhotoId,
     },
   });
-  const { isDirty } = form.formState;
+  const { isDirty, dirtyFields } = form.formState;
   const { submitForm } = useFormSubmission(form);
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
 
-  async function saveBook(fields: z.output<typeof bookFormSchema>): Promise<void> {
+  async function saveBook(values: z.output<typeof bookFormSchema>): Promise<void> {
+    const fields = pickEditedFields(values, dirtyFields);
     if (isDirty) await store.execute(editBook, { bookId: book.id, fields });
     allowLeaving();
     navigation.goBack();

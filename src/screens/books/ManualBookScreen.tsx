@@ -7,7 +7,6 @@ import { StackScreen } from '@/components/StackScreen';
 import { manualBookFormSchema } from '@/domain/fieldSchemas';
 import { BookOptionsFields } from '@/features/addBook/BookOptionsFields';
 import { SaveBookButtons } from '@/features/addBook/SaveBookButtons';
-import { useDefaultBookOptions } from '@/features/addBook/useDefaultBookOptions';
 import { useKnownBookCheck } from '@/features/addBook/useKnownBookCheck';
 import { type SaveMode, useSaveNewBook } from '@/features/addBook/useSaveNewBook';
 import { BookDetailsFields } from '@/features/books/BookDetailsFields';
@@ -18,15 +17,10 @@ import { CoverPhotoField } from '@/features/photos/CoverPhotoField';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ManualBookScreen({ route, navigation }: ScreenProps<'ManualBook'>): ReactElement {
-  const { details, list } = route.params;
-  const defaultOptions = useDefaultBookOptions(list);
+  const { details, options } = route.params;
   const form = useForm({
     resolver: zodResolver(manualBookFormSchema),
-    defaultValues: {
-      ...defaultOptions,
-      ...toDetailsFormValues(details),
-      coverPhotoId: details.coverPhotoId ?? null,
-    },
+    defaultValues: { ...options, ...toDetailsFormValues(details) },
   });
   const { submitForm, unlockForm } = useFormSubmission(form);
   const { discardDialog, allowLeaving } = useDiscardGuard(form.formState.isDirty);
@@ -44,8 +38,8 @@ export function ManualBookScreen({ route, navigation }: ScreenProps<'ManualBook'
     const coverUrl = values.isbn === details.isbn ? (details.coverUrl ?? null) : null;
     const savedList = await saveNewBook({ ...values, coverUrl }, mode);
     allowLeaving();
-    if (mode === 'addAnother') navigation.goBack();
-    else returnToList(savedList);
+    if (mode !== 'addAnother') return returnToList(savedList);
+    navigation.popTo('AddBook', { list: savedList, formKey: route.key }, { merge: true });
   }
 
   return (

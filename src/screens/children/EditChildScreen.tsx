@@ -35,7 +35,7 @@ export function EditChildScreen({
       title={child.name}
       saveLabel="Save changes"
       child={child}
-      onSave={(fields) => store.execute(editChild, { ...fields, shelfId })}
+      onSave={(_fields, editedFields) => store.execute(editChild, { ...editedFields, shelfId })}
     >
       {isOwner && (
         <ListGroup>

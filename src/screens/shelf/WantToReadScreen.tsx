@@ -14,6 +14,7 @@ import { EMPTY_LIBRARY } from '@/domain/library/library';
 import { listBooks } from '@/domain/library/queries';
 import { ChildSwitcher } from '@/features/children/ChildSwitcher';
 import { useBookActions } from '@/features/shelf/useBookActions';
+import { useDoubleTapGuard } from '@/features/shelf/useDoubleTapGuard';
 import { WantToReadCard } from '@/features/shelf/WantToReadCard';
 import { useCanEditShelf, useLibrary, useSelectedChildShelf } from '@/state/hooks';
 import { spacing } from '@/theme/tokens';
@@ -23,6 +24,7 @@ export function WantToReadScreen(): ReactElement {
   const { child, shelf } = useSelectedChildShelf();
   const canEdit = useCanEditShelf(shelf.id);
   const { actions, deleteDialog } = useBookActions(shelf.id);
+  const markAsRead = useDoubleTapGuard(actions.onLog);
   const unsortedBooks = useLibrary((library) => listBooks(library, shelf.id, 'want'));
   // The order by date added does not read the library.
   const books = useMemo(() => sortBooks(unsortedBooks, 'added', EMPTY_LIBRARY), [unsortedBooks]);
@@ -56,7 +58,7 @@ export function WantToReadScreen(): ReactElement {
         keyExtractor={(book) => book.id}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <WantToReadCard book={item} actions={actions} />
+            <WantToReadCard book={item} actions={{ ...actions, onLog: markAsRead }} />
           </View>
         )}
         ListHeaderComponent={

@@ -30,6 +30,16 @@ const EXPLANATIONS: Record<LoadFailure['status'], { title: string; message: stri
   },
 };
 
+const UNCOPYABLE_VALUE_MESSAGE =
+  'Nothing has been erased yet. Try again first: restoring or continuing gives up the damaged part.';
+
+function getExplanation(failure: LoadFailure): { title: string; message: string } {
+  const explanation = EXPLANATIONS[failure.status];
+  const hasUncopyableValue =
+    failure.status === 'corrupt' && Object.values(failure.unreadableEntries).includes('');
+  return hasUncopyableValue ? { ...explanation, message: UNCOPYABLE_VALUE_MESSAGE } : explanation;
+}
+
 interface RecoveryScreenProps {
   services: Services;
   failure: LoadFailure;
@@ -68,7 +78,7 @@ export function RecoveryScreen({ services, failure, onReload }: RecoveryScreenPr
   return (
     <ToastProvider>
       <StackScreen>
-        <EmptyState illustration="error" {...EXPLANATIONS[failure.status]} />
+        <EmptyState illustration="error" {...getExplanation(failure)} />
         {problem !== null && <Banner tone="danger" message={problem} />}
         <Button
           label="Try again"

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { type ToastOptions, useToast } from '@/components/toast/useToast';
@@ -18,6 +18,11 @@ function ToastButton({ options }: { options: ToastOptions }): ReactElement {
 function renderToast(options: ToastOptions): void {
   renderWithKit(<ToastButton options={options} />);
   fireEvent.press(screen.getByRole('button', { name: 'Show' }));
+}
+
+function getPositionStyle(element) {
+  const style = StyleSheet.flatten(element.props.style);
+  return style?.position === 'absolute' ? style : getPositionStyle(element.parent);
 }
 
 function advanceTime(milliseconds: number): void {
@@ -75,4 +80,17 @@ test('a chip runs and leaves the toast open', () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.getByRole('status')).toHaveTextContent('Logged');
+});
+
+test.each([
+  [300, 'bottom'],
+  [760, 'top'],
+])('after a touch at y = %i, a toast appears at the %s', (pageY, expectedEdge) => {
+  renderWithKit(<ToastButton options={{ message: 'Logged' }} />);
+  const button = screen.getByRole('button', { name: 'Show' });
+
+  fireEvent(button, 'touchStart', { nativeEvent: { pageY } });
+  fireEvent.press(button);
+
+  expect(getPositionStyle(screen.getByRole('status'))).toHaveProperty(expectedEdge);
 });

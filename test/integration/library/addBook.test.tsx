@@ -157,6 +157,20 @@ describe('the camera', () => {
     expect(phone.barcodeScanner.viewProps.isActive).toBe(false);
   });
 
+  test('it stops behind a sheet', async () => {
+    const phone = await openAddBook();
+    await pressButton('Type ISBN');
+    expect(phone.barcodeScanner.viewProps.isActive).toBe(false);
+  });
+
+  test('it stops while a note for the scanned book is unsaved', async () => {
+    const phone = await openAddBook();
+    await phone.barcodeScanner.scanCode(sampleBook.isbn);
+    await pressControl('radio', 'Want to Read');
+    await fillField('Where you heard of it', 'Grandma');
+    expect(phone.barcodeScanner.viewProps.isActive).toBe(false);
+  });
+
   test('the flashlight button turns on the torch', async () => {
     const phone = await openAddBook();
     await pressButton('Turn on the flashlight');
@@ -215,6 +229,14 @@ describe('a lookup without a result', () => {
     await pressButton('Enter its details');
     await pressButton('Save to Hana’s shelf');
     expect(await screen.findByRole('button', { name: 'Homemade, 0 times' })).toBeOnTheScreen();
+  });
+
+  test('keeps an ISBN that was typed as a keyword', async () => {
+    await openAddBook();
+    await pressControl('radio', 'Keyword');
+    await fillField('Search for a book', UNKNOWN_ISBN);
+    await pressButton('Enter its details');
+    expect(await screen.findByLabelText('ISBN')).toHaveDisplayValue(UNKNOWN_ISBN);
   });
 
   test('can be retried after a failure', async () => {
@@ -286,6 +308,33 @@ describe('manual entry', () => {
     await pressButton('Enter manually');
     await pressButton('Save to Hana’s shelf');
     expect(await screen.findByText('Enter the book’s title.')).toBeOnTheScreen();
+  });
+
+  test('it keeps the choices made for a scanned book', async () => {
+    const phone = await openAddBook(twoChildren);
+    await phone.barcodeScanner.scanCode(sampleBook.isbn);
+    await pressControl('checkbox', 'Ren');
+    await pressButton('Enter manually');
+    expect(await screen.findByRole('checkbox', { name: 'Ren' })).toBeChecked();
+  });
+
+  test('the next scanned book starts with its choices', async () => {
+    const phone = await openAddBook();
+    await pressButton('Enter manually');
+    await fillField('Title', 'Homemade');
+    await pressControl('radio', 'Want to Read');
+    await pressButton('Save and add another');
+    await findHeading('Add a book');
+    await phone.barcodeScanner.scanCode(sampleBook.isbn);
+    expect(await screen.findByRole('radio', { name: 'Want to Read' })).toBeChecked();
+  });
+
+  test('a remembered tag that no book has any more is not offered', async () => {
+    const addBookPreferences = { list: 'read', tags: ['Libary'], shelfIds: [] };
+    await launchApp(createPhone(oneChild, { addBookPreferences }));
+    await pressButton('Add a book');
+    await pressButton('Enter manually');
+    expect(screen.queryByRole('checkbox', { name: 'Libary' })).toBeNull();
   });
 
   test('leaving with typed text asks first', async () => {

@@ -170,6 +170,15 @@ describe('the book', () => {
     expect(await screen.findByRole('heading', { name: 'Moon Boots' })).toBeOnTheScreen();
   });
 
+  test('its last tag can be removed', async () => {
+    await openBook();
+    await chooseAction('Edit book');
+    await pressControl('checkbox', 'Bedtime');
+    await pressButton('Save changes');
+    await screen.findByRole('heading', { name: 'Moon Slippers' });
+    expect(screen.queryByText('Bedtime')).toBeNull();
+  });
+
   test('another book’s ISBN is refused with that book’s title', async () => {
     const otherBook = buildBook({ shelfId: hanaShelf.id, title: 'Other', isbn: '9784000000001' });
     await openBook({ book: [moonBook, otherBook] });

@@ -196,6 +196,14 @@ test('Mark as read moves a book to the Shelf with its first reading', async () =
   expect(await findCard('Moon Slippers, 1 time, Today')).toBeOnTheScreen();
 });
 
+test('a double tap on Mark as read does not mark the next book', async () => {
+  await renderApp({ ...oneChild, book: records.book.map((book) => ({ ...book, list: 'want' })) });
+  await openTab('Want to Read');
+  await pressButton('Mark as read: Fox Hill');
+  await pressButton('Mark as read: Moon Slippers');
+  expect(screen.getByRole('button', { name: 'Mark as read: Moon Slippers' })).toBeOnTheScreen();
+});
+
 test('a supporter has no control that writes', async () => {
   await renderApp(records, buildMemberDocuments('supporter'));
   await findCard(/^Fox Hill/);

@@ -1,6 +1,7 @@
 import { editBook } from '@/domain/commands/bookCommands';
 import { editReading, logReading } from '@/domain/commands/readingCommands';
 import { undoChanges } from '@/domain/commands/undoChanges';
+import { listRecentlyDeletedBooks } from '@/domain/deletedBooks';
 import { findRecord } from '@/domain/library/library';
 import { listBooks, listReadings } from '@/domain/library/queries';
 import { getBookTotal, getShelfTotal } from '@/domain/totals';
@@ -80,6 +81,12 @@ test('undo removes the readings from both shelves', async () => {
   const { store, getLibrary } = await createTestStore(records);
   await store.execute(undoChanges, [await store.execute(logReading, withSibling)]);
   expect([hanaShelf, renShelf].map(({ id }) => getShelfTotal(getLibrary(), id))).toEqual([0, 0]);
+});
+
+test('a book that undo removed is not in Recently Deleted', async () => {
+  const { store, clock, getLibrary } = await createTestStore(records);
+  await store.execute(undoChanges, [await store.execute(logReading, withSibling)]);
+  expect(listRecentlyDeletedBooks(getLibrary(), renShelf.id, clock.now)).toEqual([]);
 });
 
 test('undo keeps a later edit of another field', async () => {

@@ -61,6 +61,14 @@ test.each([
   expect(storage.writes).toEqual([]);
 });
 
+test('one value that the storage refuses to read leaves the others recoverable', async () => {
+  const storage = createFakeStorage(entries);
+  const getMany = (keys) =>
+    keys.includes('reading/aa') ? Promise.reject(new Error('Row too big.')) : storage.getMany(keys);
+  const result = await loadSnapshot({ ...storage, getMany });
+  expect(result.unreadableEntries).toEqual({ 'reading/aa': '' });
+});
+
 test('the raw export holds every value', async () => {
   const corruptEntries = { ...entries, 'reading/bb': '[{"id' };
   const text = await exportRawData(createFakeStorage(corruptEntries));

@@ -1,5 +1,11 @@
 import { formatNumber } from '../formatCount';
-import { findRecord, type Library, type LocalRecordLists, updateLibrary } from '../library/library';
+import {
+  findRecord,
+  type Library,
+  listRecords,
+  type LocalRecordLists,
+  updateLibrary,
+} from '../library/library';
 import { listBooks, listChildShelves, listReadings } from '../library/queries';
 import { MAX_BOOK_COUNT, MAX_CHILD_COUNT, MAX_READING_COUNT } from '../limits';
 import type { RecordChange } from '../recordChange';
@@ -12,6 +18,25 @@ export function getNextUpdatedAt(previous: BaseRecord | undefined, now: Date): I
   return new Date(Math.max(now.getTime(), earliestTime)).toISOString();
 }
 
+/** From this many changes on, indexing a table is faster than scanning a bucket for each change. */
+const MIN_INDEXED_CHANGE_COUNT = 1000;
+
+function createRecordFinder(
+  library: Library,
+  changeCount: number,
+): (recordType: RecordType, id: string) => BaseRecord | undefined {
+  if (changeCount < MIN_INDEXED_CHANGE_COUNT) {
+    return (recordType, id) => findRecord(library, recordType, id);
+  }
+  const indexes: Partial<Record<RecordType, Map<string, BaseRecord>>> = {};
+  return (recordType, id) => {
+    indexes[recordType] ??= new Map(
+      listRecords(library, recordType).map((record) => [record.id, record]),
+    );
+    return indexes[recordType].get(id);
+  };
+}
+
 /** Stores `changes` as pending local edits. */
 export function applyChanges(
   library: Library,
@@ -19,8 +44,9 @@ export function applyChanges(
   now: Date,
 ): Library {
   const records: Partial<Record<RecordType, BaseRecord[]>> = {};
+  const findPreviousRecord = createRecordFinder(library, changes.length);
   for (const { recordType, record } of changes) {
-    const updatedAt = getNextUpdatedAt(findRecord(library, recordType, record.id), now);
+    const updatedAt = getNextUpdatedAt(findPreviousRecord(recordType, record.id), now);
     const localRecord = { ...record, updatedAt, pending: true };
     (records[recordType] ??= []).push(localRecord);
   }

@@ -5,7 +5,7 @@ import { usePreviewSettings } from '../previewSettings';
 import { createPickedDocument } from '../standIns/createPickedDocument';
 
 const MAX_PHOTO_EDGE = 560;
-const JPEG_QUALITY = 0.6;
+const JPEG_QUALITY = 0.8;
 
 export const previewDocumentPicker: DocumentPicker = {
   async pickDocument(format) {

@@ -8,7 +8,7 @@ import { requestCameraPermission } from './cameraPermission';
 import { convertUriToPath, readBinaryFile, removePath } from './fileSystem';
 
 const MAX_SIDE_PIXELS = 560;
-const JPEG_QUALITY = 0.6;
+const JPEG_QUALITY = 0.8;
 /** A larger file was not resized: on Android the picker returns the original if resizing fails. */
 const MAX_RESIZED_BYTE_COUNT = 250_000;
 

@@ -197,6 +197,7 @@ describe('a scanned book', () => {
   test('does not take the photo of the previous scan', async () => {
     const phone = await scanBook(photoBook.isbn);
     await choosePhoto(phone, foxPhoto);
+    await pressButton('Not this book');
     await phone.barcodeScanner.scanCode('9784000000001');
     await saveBook('Fox Hill');
     expect(listCoverUris()).toEqual([]);

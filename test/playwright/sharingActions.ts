@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { openTab, pressButton } from './userActions';
 
 const INVITE_CODE_PATTERN = /^\w{4}-\w{4}$/;
-const RECOVERY_CODE_PATTERN = /^(\w{4}-){5}\w{4}$/;
+const RECOVERY_CODE_PATTERN = /^(\w{4}[-\s]){5}\w{4}$/;
 
 export async function openSharing(page: Page): Promise<void> {
   await openTab(page, 'Settings');

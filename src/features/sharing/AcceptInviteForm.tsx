@@ -49,7 +49,7 @@ export function AcceptInviteForm({ linkCode, onAccepted }: AcceptInviteFormProps
       message={
         account
           ? `The shared shelves will be added to your account, ${account.displayName}.`
-          : 'Keep up with every story, whoever reads it.'
+          : 'Keep up with every story. Your name and the shared records are stored on our server.'
       }
       submitLabel={account ? 'Accept invite' : 'Agree and accept invite'}
       submission={submission}

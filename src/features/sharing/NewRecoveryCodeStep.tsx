@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Illustration } from '@/components/illustrations/Illustration';
@@ -10,16 +10,20 @@ import { spacing } from '@/theme/tokens';
 import { Introduction } from './Introduction';
 import { RecoveryCodeCard } from './RecoveryCodeCard';
 
+/** On a shorter window, the illustration would push the code out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 740;
+
 interface NewRecoveryCodeStepProps {
   code: string;
   onDone: () => void;
 }
 
 export function NewRecoveryCodeStep({ code, onDone }: NewRecoveryCodeStepProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <StackScreen footer={<Button label="I’ve saved it" variant="tinted" onPress={onDone} />}>
       <View style={styles.artwork}>
-        <Illustration name="bookmark" />
+        {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <Illustration name="bookmark" />}
       </View>
       <Introduction
         title="Save your recovery code"

@@ -10,6 +10,11 @@ import { useApp } from '@/state/AppContext';
 import { CodeCard } from './CodeCard';
 import { useTextSharing } from './useTextSharing';
 
+/** Three groups a line. A phone does not wrap text between a hyphen and a digit. */
+function splitCodeLines(code: string): string {
+  return code.replace(/^(\w{4}-\w{4}-\w{4})-/, '$1\n');
+}
+
 export function RecoveryCodeCard({ code }: { code: string }): ReactElement {
   const { device } = useApp().services;
   const { showToast } = useToast();
@@ -32,13 +37,12 @@ export function RecoveryCodeCard({ code }: { code: string }): ReactElement {
       }}
     >
       <Text selectable variant="code" align="center" style={styles.code}>
-        {code}
+        {splitCodeLines(code)}
       </Text>
     </CodeCard>
   );
 }
 
 const styles = StyleSheet.create({
-  // Three groups of four fit on a line, on the narrowest phone and at the largest text size.
-  code: { alignSelf: 'center', maxWidth: 246, fontSize: 22, lineHeight: 34, letterSpacing: 1.5 },
+  code: { fontSize: 22, lineHeight: 34, letterSpacing: 1.5 },
 });

@@ -33,7 +33,7 @@ export function TurnOnSharingForm({ onAccountCreated }: TurnOnSharingFormProps):
   return (
     <RequestFormScreen
       title="Turn on sharing"
-      message="All it takes is a name. No email, no password."
+      message="Your records will be stored on our server, for the people you invite. No email or password needed."
       submitLabel="Agree and turn on"
       submission={submission}
     >

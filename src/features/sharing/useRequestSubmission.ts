@@ -28,7 +28,7 @@ export function useRequestSubmission<Input extends FieldValues, Output>(
   function showFailure(error: unknown): void {
     unlockForm();
     const field = isCodeRefusal(error) ? ('code' as FieldPath<Input>) : 'root';
-    form.setError(field, { message: describeRequestError(error) });
+    form.setError(field, { message: describeRequestError(error) }, { shouldFocus: true });
   }
 
   return {

@@ -43,7 +43,8 @@ function collectRecords(listByType: (type: RecordType) => PendingRecord[]): Loca
 function mergeVersions<Item extends BaseRecord>(
   phoneRecords: readonly Item[],
   backupRecords: readonly Item[],
-): Item[] {
+): readonly Item[] {
+  if (phoneRecords.length === 0) return backupRecords;
   const recordsById = new Map(phoneRecords.map((record) => [record.id, record]));
   for (const record of backupRecords) {
     const phoneRecord = recordsById.get(record.id);

@@ -7,9 +7,13 @@ import { createDriveStatus, type DriveStatus } from '@/features/backup/backupDoc
 import { buildSnapshot } from '../../../dev/sampleData/recordBuilders';
 import type { FakeServices } from '../../fakes/createFakeServices';
 import { BACKUP_TIME, buildBackupText } from '../../fixtures/backups';
+import { moonBook, oneChild } from '../../fixtures/family';
 import { createPhone, launchApp, openTab, pressButton } from '../renderApp';
 
 export const CONSENT_LINK = 'oncemore://backup/callback?code=one-time-code';
+export const PHOTO_ID = 'a'.repeat(64);
+export const PHOTO_BYTES = new Uint8Array([1, 2, 3]);
+export const PHOTO_RECORDS = { ...oneChild, book: [{ ...moonBook, coverPhotoId: PHOTO_ID }] };
 
 export function createConnectedPhone(
   records: LocalRecordLists,
@@ -55,4 +59,8 @@ export async function backUpNow() {
 
 export function findAlert(name: RegExp) {
   return screen.findByRole('alert', { name });
+}
+
+export function findShelfCaption(readingCount: number) {
+  return screen.findByText(`1 book · ${readingCount} readings`);
 }

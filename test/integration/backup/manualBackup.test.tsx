@@ -12,10 +12,10 @@ import {
   createConnectedPhone,
   findAlert,
   launchOnBackupScreen,
+  PHOTO_BYTES,
+  PHOTO_ID,
+  PHOTO_RECORDS,
 } from './backupActions';
-
-const PHOTO_ID = 'a'.repeat(64);
-const PHOTO_BYTES = new Uint8Array([1, 2, 3]);
 
 test('Back up now uploads every record', async () => {
   const phone = await launchOnBackupScreen(createConnectedPhone(buildHistory(3)));
@@ -140,10 +140,7 @@ describe('on a nearly empty shelf after a reinstall', () => {
 
 describe('with a cover photo', () => {
   async function launchWithPhoto() {
-    const phone = createConnectedPhone({
-      ...oneChild,
-      book: [{ ...moonBook, coverPhotoId: PHOTO_ID }],
-    });
+    const phone = createConnectedPhone(PHOTO_RECORDS);
     await phone.fileStore.writeBytes(getPhotoLocation(PHOTO_ID), PHOTO_BYTES);
     return launchOnBackupScreen(phone);
   }

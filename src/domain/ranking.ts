@@ -6,10 +6,11 @@ import { subHours } from 'date-fns/subHours';
 
 import { sortBooks } from './bookSort';
 import { toCalendarDate } from './calendarDate';
-import { ALL_TIME, type InstantRange, isInRange, toInstantRange } from './dateRange';
+import { ALL_TIME, type InstantRange, toInstantRange } from './dateRange';
 import type { Library } from './library/library';
-import { listBooks, listReadings } from './library/queries';
-import type { Book } from './records';
+import { listBooks } from './library/queries';
+import { listReadingsInRange } from './library/readingsInRange';
+import type { Book, Reading } from './records';
 import { getBookTotal } from './totals';
 
 export const RANKING_PERIODS = ['all', 'year', 'month', 'sevenDays', 'today'] as const;
@@ -27,10 +28,8 @@ function getRangeOfDays(firstDay: Date, lastDay: Date): InstantRange {
 }
 
 /** No range ends at `now`, so a reading from a phone with a fast clock is counted. */
-function getPeriodRange(period: RankingPeriod, now: Date): InstantRange {
+function getPeriodRange(period: Exclude<RankingPeriod, 'all'>, now: Date): InstantRange {
   switch (period) {
-    case 'all':
-      return ALL_TIME;
     case 'year':
       return getRangeOfDays(startOfYear(now), endOfYear(now));
     case 'month':
@@ -40,6 +39,12 @@ function getPeriodRange(period: RankingPeriod, now: Date): InstantRange {
     case 'today':
       return getRangeOfDays(now, now);
   }
+}
+
+function countByBookId(readings: readonly Reading[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  readings.forEach(({ bookId }) => counts.set(bookId, (counts.get(bookId) ?? 0) + 1));
+  return counts;
 }
 
 /**
@@ -52,21 +57,15 @@ export function rankBooks(
   period: RankingPeriod,
   now: Date,
 ): RankedBook[] {
-  const range = getPeriodRange(period, now);
-
-  function countReadings(book: Book): number {
-    if (period === 'all') return getBookTotal(library, book.id);
-    return listReadings(library, book.id).filter(({ readAt }) => isInRange(readAt, range)).length;
-  }
-
-  const readingCounts = new Map<Book, number>();
-  listBooks(library, shelfId, 'read').forEach((book) => {
-    const readingCount = countReadings(book);
-    if (readingCount > 0) readingCounts.set(book, readingCount);
-  });
+  const books = listBooks(library, shelfId, 'read');
+  const readingCounts =
+    period === 'all'
+      ? new Map(books.map(({ id }) => [id, getBookTotal(library, id)]))
+      : countByBookId(listReadingsInRange(library, books, getPeriodRange(period, now)));
+  const readBooks = books.filter(({ id }) => (readingCounts.get(id) ?? 0) > 0);
   // The second sort is stable, so it keeps the title order within a tie.
-  const countedBooks = sortBooks([...readingCounts.keys()], 'title', library)
-    .map((book) => ({ book, readingCount: readingCounts.get(book) ?? 0 }))
+  const countedBooks = sortBooks(readBooks, 'title', library)
+    .map((book) => ({ book, readingCount: readingCounts.get(book.id) ?? 0 }))
     .sort((first, second) => second.readingCount - first.readingCount);
 
   let rank = 0;

@@ -6,9 +6,10 @@ import { subMonths } from 'date-fns/subMonths';
 import { subYears } from 'date-fns/subYears';
 
 import { toCalendarDate } from './calendarDate';
-import { ALL_DATES, type DateRange, isInRange, toInstantRange } from './dateRange';
+import { ALL_DATES, type DateRange, toInstantRange } from './dateRange';
 import type { Library } from './library/library';
-import { listBooks, listReadings } from './library/queries';
+import { listBooks } from './library/queries';
+import { listReadingsInRange } from './library/readingsInRange';
 import type { Book, Reading } from './records';
 
 export const DATE_RANGE_PRESETS = [
@@ -70,13 +71,12 @@ export function listReadingRows(
   shelfId: string,
   dateRange: DateRange,
 ): ReadingRow[] {
-  const range = toInstantRange(dateRange);
-  const rows: ReadingRow[] = [];
-  listBooks(library, shelfId).forEach((book) => {
-    listReadings(library, book.id).forEach((reading) => {
-      if (isInRange(reading.readAt, range)) rows.push({ reading, book });
-    });
-  });
+  const books = listBooks(library, shelfId);
+  const booksById = new Map(books.map((book) => [book.id, book]));
+  const rows = listReadingsInRange(library, books, toInstantRange(dateRange)).map((reading) => ({
+    reading,
+    book: booksById.get(reading.bookId) as Book,
+  }));
   return sortNewestFirst(rows);
 }
 

@@ -29,7 +29,7 @@ export function getReadingCalendar(
   const range = toInstantRange({ startDate, endDate: toCalendarDate(today) });
 
   const countsByDayStart = new Map<number, number>();
-  for (const { readAt } of getShelfActivity(library, shelfId, range).readingGroups.flat()) {
+  for (const { readAt } of getShelfActivity(library, shelfId, range).readings) {
     const dayStart = new Date(readAt).setHours(0, 0, 0, 0);
     countsByDayStart.set(dayStart, (countsByDayStart.get(dayStart) ?? 0) + 1);
   }

@@ -1,13 +1,13 @@
 import { compareText } from '../compareText';
 import { type InstantRange, isInRange } from '../dateRange';
 import type { Library } from '../library/library';
-import { listBooks, listExternalCounts, listReadings } from '../library/queries';
+import { listBooks, listExternalCounts } from '../library/queries';
+import { listReadingsInRange } from '../library/readingsInRange';
 import type { ExternalCount, Instant, Reading } from '../records';
 
 /** What a shelf counts in a range, over the books of both lists. No array is ordered. */
 export interface ShelfActivity {
-  /** One array for each book. */
-  readingGroups: Reading[][];
+  readings: Reading[];
   externalCounts: ExternalCount[];
   externalTotal: number;
   /** The readings plus `externalTotal`. */
@@ -20,26 +20,18 @@ export function getShelfActivity(
   range: InstantRange,
 ): ShelfActivity {
   const books = listBooks(library, shelfId);
-  const isReadingInRange = (reading: Reading): boolean => isInRange(reading.readAt, range);
-  const readingGroups = books.map(({ id }) => listReadings(library, id).filter(isReadingInRange));
+  const readings = listReadingsInRange(library, books, range);
   const externalCounts = books
     .flatMap(({ id }) => listExternalCounts(library, id))
     .concat(listExternalCounts(library, shelfId))
     .filter(({ enteredAt }) => isInRange(enteredAt, range));
   const externalTotal = externalCounts.reduce((sum, entry) => sum + entry.readingCount, 0);
-  const total = readingGroups.reduce((sum, readings) => sum + readings.length, externalTotal);
-  return { readingGroups, externalCounts, externalTotal, total };
+  return { readings, externalCounts, externalTotal, total: readings.length + externalTotal };
 }
 
 /** In milliseconds, ascending. A typed array sorts without a JavaScript call per comparison. */
-function sortReadingTimes({ readingGroups, total, externalTotal }: ShelfActivity): Float64Array {
-  const times = new Float64Array(total - externalTotal);
-  let index = 0;
-  const appendTime = (reading: Reading): void => {
-    times[index++] = Date.parse(reading.readAt);
-  };
-  readingGroups.forEach((readings) => readings.forEach(appendTime));
-  return times.sort();
+function sortReadingTimes({ readings }: ShelfActivity): Float64Array {
+  return new Float64Array(readings.map((reading) => Date.parse(reading.readAt))).sort();
 }
 
 /** The time at which the running total reached `target`, or null if it did not. */

@@ -34,6 +34,11 @@ function getAccessEnd(verified: VerifiedPurchase, gracePeriodEndsAt: Date | null
     : verified.expiresAt;
 }
 
+/** Google's period start never changes, so only the stored state shows a pause or an account hold. */
+function isResumed(stored: Purchase, accessEndsAt: Date, now: Date): boolean {
+  return stored.accessEndsAt <= stored.observedAt && accessEndsAt > now;
+}
+
 /** Combines new evidence with the stored row. The result is the same if evidence is repeated. */
 export function mergePurchaseState(
   verified: VerifiedPurchase,
@@ -45,7 +50,9 @@ export function mergePurchaseState(
   const renewal = getRenewal(verified, stored);
   const accessEndsAt = getAccessEnd(verified, renewal.gracePeriodEndsAt);
   const isContinued =
-    stored?.tier === verified.tier && stored.accessEndsAt >= verified.periodStartedAt;
+    stored?.tier === verified.tier &&
+    stored.accessEndsAt >= verified.periodStartedAt &&
+    !isResumed(stored, accessEndsAt, now);
   // The older purchase stays in effect until its replacement is active.
   const replacedPurchaseId = accessEndsAt > now ? verified.replacedPurchaseId : null;
   return {

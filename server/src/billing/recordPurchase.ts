@@ -102,9 +102,12 @@ export async function recordPurchase(
     );
     const stored = await findPurchase(transaction, store, purchaseId);
     const state = mergePurchaseState(verified, stored, now);
+    const userId = await resolveHolderId(transaction, verified, stored, claim);
     const purchase: Purchase = {
       ...(await applyReplacements(transaction, state, now)),
-      userId: await resolveHolderId(transaction, verified, stored, claim),
+      userId,
+      // The months under the previous holder do not cover the new holder's shelves.
+      activeSince: userId === stored?.userId ? state.activeSince : now,
     };
     await transaction
       .insert(purchases)

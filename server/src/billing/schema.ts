@@ -13,7 +13,7 @@ export const purchases = pgTable(
     // A row without an account still records a refund, which an old signed transaction does not.
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     tier: text({ enum: PAID_TIERS }).notNull(),
-    /** When this server first saw the current uninterrupted run of this tier. */
+    /** When this server first saw the current uninterrupted run of this tier and holder. */
     activeSince: timestamp({ withTimezone: true }).notNull(),
     /** Includes a grace period, and is cut short by a refund or a replacement. */
     accessEndsAt: timestamp({ withTimezone: true }).notNull(),

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { REPORT_TIERS } from '../billing/tiers.js';
 import type { Queryable } from '../database/connection.js';
 import { defineCronJob, enqueueJob } from '../jobs/defineJob.js';
 import { BACKLOG_PRIORITY, generateReportJob } from './generateReportJob.js';
@@ -33,7 +34,7 @@ export async function scheduleReports(
       join shelf_members using (user_id)
       join shelves on shelves.id = shelf_members.shelf_id
       left join pg_timezone_names zones on zones.name = shelves.time_zone
-      where purchases.tier in ('gold', 'platinum')
+      where purchases.tier in ${REPORT_TIERS}
         and greatest(purchases.active_since, shelf_members.joined_at) < purchases.access_ends_at
         and ${userId === undefined ? sql`true` : sql`purchases.user_id = ${userId}`}
     ),

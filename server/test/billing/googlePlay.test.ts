@@ -5,6 +5,7 @@ import type { JWTPayload } from 'jose';
 import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createGooglePlayClient } from '../../src/billing/google/createGooglePlayClient.js';
+import { insertShelf } from '../reports/insertRecords.js';
 import { createTestAccount, type TestAccount } from '../support/accounts.js';
 import { createTestApp } from '../support/createTestApp.js';
 import { getEntitlement, getTier, submitPurchase } from './requests.js';
@@ -209,6 +210,37 @@ describe('notifications', () => {
     await pushSubscriptionChange();
 
     expect((await getEntitlement(app, buyer)).expiresAt).toBe(expiryTime);
+  });
+
+  it('covers only the last of the months in which the subscription was paused', async () => {
+    await insertShelf(app, buyer);
+    await submitToken();
+    app.clock.set(GOLD_ITEM.expiryTime);
+    setSubscription(token, { subscriptionState: 'SUBSCRIPTION_STATE_PAUSED' });
+    await pushSubscriptionChange();
+    app.clock.set('2090-05-10T12:00:00Z');
+    setSubscription(token, { lineItems: [{ ...GOLD_ITEM, expiryTime: '2090-06-10T12:00:00Z' }] });
+
+    await pushSubscriptionChange();
+
+    const { body } = await app.request.get('/reports').set(buyer.headers);
+    const months = body.reports.map((report: { month: string }) => report.month);
+    expect(months).toEqual(['2090-04', '2090-01', '2089-12']);
+  });
+
+  it('gives a tier change without an account id to the holder of the replaced purchase', async () => {
+    const holder = await createTestAccount(app);
+    await submitPurchase(app, holder, { store: 'google', token, isRestore: true });
+    const upgradeToken = `token.${randomUUID()}`;
+    setSubscription(upgradeToken, {
+      externalAccountIdentifiers: undefined,
+      linkedPurchaseToken: token,
+      lineItems: [{ ...GOLD_ITEM, productId: 'app.oncemore.pass.platinum' }],
+    });
+
+    await pushNotification({ subscriptionNotification: { purchaseToken: upgradeToken } });
+
+    expect([await getTier(app, buyer), await getTier(app, holder)]).toEqual(['none', 'platinum']);
   });
 
   it('ends the pass when a refund revokes it', async () => {

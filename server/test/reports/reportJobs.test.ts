@@ -7,7 +7,7 @@ import type { PaidTier } from '../../src/billing/tiers.js';
 import { generateReportJob } from '../../src/reports/generateReportJob.js';
 import type { ReportGenerator } from '../../src/reports/ReportGenerator.js';
 import { scheduleReportsJob } from '../../src/reports/scheduleReports.js';
-import { buyPass } from '../billing/requests.js';
+import { buyPass, createDevelopmentToken, submitPurchase } from '../billing/requests.js';
 import { createTestAccount, createTestMember, type TestAccount } from '../support/accounts.js';
 import { createTestApp, type TestApp } from '../support/createTestApp.js';
 import { insertBook, insertReadings, insertShelf, type TestBook } from './insertRecords.js';
@@ -140,6 +140,18 @@ describe('eligibility', () => {
     await runJobsAt('2090-03-10T12:15:00Z');
 
     expect(await listReports()).toEqual([]);
+  });
+
+  it('covers a pass that moves here from the move on, not from its purchase', async () => {
+    await createShelf([DECEMBER]);
+    const buyer = await createTestAccount(app);
+    const purchase = { store: 'apple', token: createDevelopmentToken(buyer, 'gold') } as const;
+    await submitPurchase(app, buyer, purchase);
+    app.clock.set('2090-04-10T12:00:00Z');
+
+    await submitPurchase(app, owner, { ...purchase, isRestore: true });
+
+    expect(await getStatuses()).toEqual({ '2090-03': 'empty' });
   });
 
   it('marks a month without readings as empty and does not call the model', async () => {

@@ -34,6 +34,11 @@ const NOTICES: Record<PurchaseOutcome, Notice> = {
     message: 'Your pass starts as soon as we can reach Oncemore. There’s no need to buy it again.',
   },
   canceled: { title: 'Purchase canceled', message: 'You weren’t charged.' },
+  syncFailed: {
+    tone: 'danger',
+    title: 'Couldn’t sync your shelves',
+    message: 'You weren’t charged. Check your connection, then try again.',
+  },
   failed: {
     tone: 'danger',
     title: 'The purchase didn’t go through',

@@ -6,6 +6,7 @@ import type { PaidTier } from '@/services/Billing';
 import { useApp } from '@/state/AppContext';
 import { useDocument } from '@/state/hooks';
 import { readDocument } from '@/storage/snapshot';
+import { requireSync } from '@/sync/shelfController';
 
 import { deliverPurchase, type DeliveryStatus } from './deliverPurchase';
 import { entitlementDocument } from './useEntitlement';
@@ -20,6 +21,7 @@ export type PurchaseOutcome =
   | 'pending'
   | 'deliveryDelayed'
   | 'canceled'
+  | 'syncFailed'
   | 'failed'
   | 'unverified'
   | 'heldByOtherAccount'
@@ -69,7 +71,11 @@ export function usePurchase(): PurchaseState {
 
   async function buyPass(tier: PaidTier, userId: string): Promise<PurchaseOutcome> {
     // The server writes the first report as soon as it learns of the purchase.
-    await sync.syncNow();
+    try {
+      await requireSync(sync);
+    } catch {
+      return 'syncFailed';
+    }
     // A long first upload must not open the store's sheet over another screen.
     if (!navigation.isFocused()) return 'canceled';
     const result = await billing.purchase(tier, userId).catch(() => null);
@@ -92,7 +98,7 @@ export function usePurchase(): PurchaseState {
     if (proofs.length === 0) return 'nothingToRestore';
     if (!isSignedIn) return 'restoreNeedsAccount';
 
-    await sync.syncNow();
+    await requireSync(sync);
     const statuses = await Promise.all(
       proofs.map((proof) => deliverPurchase(deliveryDependencies, proof, true)),
     );

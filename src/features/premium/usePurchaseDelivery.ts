@@ -1,6 +1,6 @@
 import { type QueryKey, useQuery } from '@tanstack/react-query';
 
-import { useAccount } from '@/features/sharing/syncHooks';
+import { useAccount, useSync } from '@/features/sharing/syncHooks';
 import { useApp } from '@/state/AppContext';
 import { useIsOnline } from '@/state/hooks';
 
@@ -22,6 +22,7 @@ type DeliveryProblem = 'deliveryDelayed' | 'heldByOtherAccount';
  */
 export function usePurchaseDelivery(isAwaitingPurchase = false): DeliveryProblem | null {
   const { services, httpClient, store } = useApp();
+  const sync = useSync();
   const userId = useAccount()?.userId;
   const isOnline = useIsOnline();
 
@@ -33,10 +34,13 @@ export function usePurchaseDelivery(isAwaitingPurchase = false): DeliveryProblem
       const proofs = await services.billing.getCurrentPurchases().catch(() => []);
       const next: StatusesByToken = new Map();
       for (const proof of proofs) {
-        const status =
-          previous?.get(proof.token) === 'active'
-            ? 'active'
-            : await deliverPurchase({ httpClient, store, queryClient }, proof, false);
+        if (previous?.get(proof.token) === 'active') {
+          next.set(proof.token, 'active');
+          continue;
+        }
+        // A delivery starts reports, so it follows the upload. It is sent even if the upload fails.
+        await sync.syncNow();
+        const status = await deliverPurchase({ httpClient, store, queryClient }, proof, false);
         next.set(proof.token, status);
       }
       return next;

@@ -10,6 +10,7 @@ import {
   launchAndOpen,
   noPass,
   openSettingsRow,
+  syncedShelvesReply,
   USER_ID,
 } from './premiumFixtures';
 
@@ -21,6 +22,15 @@ async function openPremium(options?: Parameters<typeof createPremiumPhone>[0], s
   phone.billing.account.setState(storeAccount);
   await launchAndOpen(phone, /^Premium/);
   return { phone, server };
+}
+
+/** A reply to `GET /shelves` that keeps a sync running until `finishSync` is called. */
+function createDelayedSync() {
+  let finishSync: () => void;
+  const reply = new Promise<typeof syncedShelvesReply>((resolve) => {
+    finishSync = () => resolve(syncedShelvesReply);
+  });
+  return { replies: { '/shelves': reply }, finishSync };
 }
 
 function findGoldPass() {
@@ -125,16 +135,22 @@ describe('buying', () => {
   });
 
   test('does not open the store after the user has left during the upload', async () => {
-    const { phone } = await openPremium();
-    await screen.findByRole('button', { name: BUY_GOLD });
-    let finishUpload: () => void;
-    const upload = new Promise<void>((resolve) => (finishUpload = resolve));
-    phone.http.setHandler(() => upload.then(() => ({ status: 503 })));
+    const { replies, finishSync } = createDelayedSync();
+    const { phone } = await openPremium({ replies });
     await pressButton(BUY_GOLD);
     await pressButton('Back');
 
-    await act(async () => finishUpload());
+    await act(async () => finishSync());
 
+    expect(phone.billing.account.getState().purchase).toBeNull();
+  });
+
+  test('does not open the store when the upload fails', async () => {
+    const { phone } = await openPremium({ replies: { '/shelves': { status: 503 } } });
+
+    await pressButton(BUY_GOLD);
+
+    expect(await screen.findByText('Couldn’t sync your shelves')).toBeOnTheScreen();
     expect(phone.billing.account.getState().purchase).toBeNull();
   });
 
@@ -200,6 +216,23 @@ describe('later delivery', () => {
     await pressControl('tab', 'Settings');
 
     expect(await screen.findByRole('button', { name: 'Premium, Gold' })).toBeOnTheScreen();
+  });
+
+  test('delivers a purchase only after the running upload', async () => {
+    const { replies, finishSync } = createDelayedSync();
+    const { server } = await openPremium({ replies }, { purchase: GOLD_PURCHASE });
+    await screen.findAllByRole('radio');
+    expect(server.entitlement.tier).toBe('none');
+
+    await act(async () => finishSync());
+
+    expect(await findGoldPass()).toBeOnTheScreen();
+  });
+
+  test('delivers a purchase although the upload fails', async () => {
+    await openPremium({ replies: { '/shelves': { status: 503 } } }, { purchase: GOLD_PURCHASE });
+
+    expect(await findGoldPass()).toBeOnTheScreen();
   });
 
   test('delivers a pending purchase after it is approved', async () => {

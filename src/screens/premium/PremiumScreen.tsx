@@ -37,9 +37,10 @@ export function PremiumScreen(): ReactElement {
   const offers = canBuy && offersState.status === 'ready' ? offersState.offers : [];
   const preferredTier = chosenTier ?? (hasPass ? currentTier : 'gold');
   const selectedOffer = offers.find(({ tier }) => tier === preferredTier) ?? offers[0];
-  const notice = outcome ?? (hasPass ? null : deliveryProblem);
-  const offerToBuy =
-    isAlreadyPaid(notice) || selectedOffer?.tier === currentTier ? undefined : selectedOffer;
+  const deliveryNotice = hasPass ? null : deliveryProblem;
+  const notice = outcome ?? deliveryNotice;
+  const isPaid = isAlreadyPaid(outcome) || isAlreadyPaid(deliveryNotice);
+  const offerToBuy = isPaid || selectedOffer?.tier === currentTier ? undefined : selectedOffer;
 
   function restorePass(): void {
     if (runningAction === null) start({ type: 'restore' });

@@ -188,6 +188,15 @@ describe('later delivery', () => {
     expect(screen.queryByRole('button', { name: BUY_GOLD })).toBeNull();
   });
 
+  test('does not offer an undelivered pass again after a failed restore', async () => {
+    await buyWithoutDelivery();
+
+    await pressButton('Restore purchase');
+
+    await screen.findByText('We couldn’t restore your pass');
+    expect(screen.queryByRole('button', { name: BUY_GOLD })).toBeNull();
+  });
+
   test('still explains an undelivered purchase after a restart', async () => {
     const { phone } = await buyWithoutDelivery();
 

@@ -12,7 +12,8 @@ import { PurchaseButton } from '@/features/premium/PurchaseButton';
 import { PurchaseNotice } from '@/features/premium/PurchaseNotice';
 import { RenewalTerms } from '@/features/premium/RenewalTerms';
 import { TierCard } from '@/features/premium/TierCard';
-import { TIER_NAMES } from '@/features/premium/tiers';
+import { includesReports, TIER_NAMES } from '@/features/premium/tiers';
+import { UnsyncedChildrenBanner } from '@/features/premium/UnsyncedChildrenBanner';
 import { useEntitlement } from '@/features/premium/useEntitlement';
 import { useOffers } from '@/features/premium/useOffers';
 import { isAlreadyPaid, isAwaitingPurchase, usePurchase } from '@/features/premium/usePurchase';
@@ -69,6 +70,9 @@ export function PremiumScreen(): ReactElement {
   return (
     <StackScreen title="Premium" onBack={navigation.goBack} footer={footer}>
       {entitlement && <CoveredChildrenBanner coveredShelves={entitlement.coveredShelves} />}
+      {entitlement && offers.some(({ tier }) => includesReports(tier)) && (
+        <UnsyncedChildrenBanner />
+      )}
       <PassCard entitlement={entitlement} />
       {canBuy && offersState.status === 'loading' && (
         <View accessible role="progressbar" aria-label="Loading passes" style={styles.tiers}>

@@ -92,6 +92,12 @@ describe('offers', () => {
     expect(await screen.findByText(/Dad’s pass already covers Hana’s reports/)).toBeOnTheScreen();
   });
 
+  test('names the child who does not sync and so would get no reports', async () => {
+    await openPremium();
+
+    expect(await screen.findByText(/Not syncing: Ren\.$/)).toBeOnTheScreen();
+  });
+
   test('opens the terms of use', async () => {
     const { phone } = await openPremium();
 

@@ -23,13 +23,24 @@ export function includesReports(tier: Entitlement['tier']): boolean {
   return tier === 'gold' || tier === 'platinum';
 }
 
+function isCoveredByOtherMember(entitlement: Entitlement, shelfId: string): boolean {
+  return entitlement.coveredShelves.some((shelf) => shelf.shelfId === shelfId);
+}
+
 /** True if the account's own pass or another member's pays for the shelf's reports. */
-export function isShelfCovered(entitlement: Entitlement | null, shelfId: string): boolean {
-  if (!entitlement) return false;
-  return (
-    includesReports(entitlement.tier) ||
-    entitlement.coveredShelves.some((shelf) => shelf.shelfId === shelfId)
-  );
+export function isShelfCovered(entitlement: Entitlement, shelfId: string): boolean {
+  return includesReports(entitlement.tier) || isCoveredByOtherMember(entitlement, shelfId);
+}
+
+/** True if only the account's own pass covers the shelf, and it ends for good before `time`. */
+export function isCoverEndingBefore(
+  entitlement: Entitlement,
+  shelfId: string,
+  time: Date,
+): boolean {
+  const { willRenew, expiresAt } = entitlement;
+  if (willRenew || expiresAt === null) return false;
+  return new Date(expiresAt) < time && !isCoveredByOtherMember(entitlement, shelfId);
 }
 
 /** "$3.99 a month" */

@@ -45,6 +45,7 @@ export function NoReports({ status, onRetry }: NoReportsProps): ReactElement {
           action={{ label: 'Open Sharing', onPress: () => navigation.navigate('Sharing') }}
         />
       );
+    case 'passEnding':
     case 'covered':
       return (
         <EmptyState

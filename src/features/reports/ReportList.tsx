@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { addMonths } from 'date-fns/addMonths';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
@@ -13,7 +11,7 @@ import { useToday } from '@/state/hooks';
 
 import { NoReports } from './NoReports';
 import { ReportMonthRow } from './ReportMonthRow';
-import { formatMonthName } from './reportText';
+import { formatMonthName, getNextReportDate } from './reportText';
 import type { ReportListStatus } from './useReportListStatus';
 
 interface ReportListProps {
@@ -27,7 +25,7 @@ function StatusNotice({ status, onRetry }: Omit<ReportListProps, 'reports'>): Re
   const navigation = useNavigation();
   const { dateFormatter } = useApp();
   const today = useToday();
-  const nextDate = dateFormatter.formatMonthAndDay(startOfMonth(addMonths(today, 1)), today);
+  const nextDate = dateFormatter.formatMonthAndDay(getNextReportDate(today), today);
 
   switch (status) {
     case 'loading':
@@ -56,6 +54,13 @@ function StatusNotice({ status, onRetry }: Omit<ReportListProps, 'reports'>): Re
         <Banner
           message="This shelf isn’t syncing, so it gets no new reports."
           action={{ label: 'Open Sharing', onPress: () => navigation.navigate('Sharing') }}
+        />
+      );
+    case 'passEnding':
+      return (
+        <Banner
+          message={`Your pass ends before ${formatMonthName(today)}’s report is written on ${nextDate}.`}
+          action={{ label: 'See your pass', onPress: () => navigation.navigate('Premium') }}
         />
       );
     case 'covered':

@@ -1,4 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { MonthlyReport, MonthlyStatistics, ReportItem } from '@/api/reports';
 import { parseCalendarDate } from '@/domain/calendarDate';
@@ -22,6 +23,10 @@ const MONTH_NAMES = [
 /** The start of a `YYYY-MM` month in the phone's time zone. */
 export function parseMonth(month: string): Date {
   return parseCalendarDate(`${month}-01`);
+}
+
+export function getNextReportDate(today: Date): Date {
+  return startOfMonth(addMonths(today, 1));
 }
 
 export function formatMonthName(date: Date): string {

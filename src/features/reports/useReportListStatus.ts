@@ -1,13 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { isShelfCovered } from '@/features/premium/tiers';
+import { isCoverEndingBefore, isShelfCovered } from '@/features/premium/tiers';
 import { useEntitlement } from '@/features/premium/useEntitlement';
 import { useSyncedChildShelves } from '@/features/sharing/shelfHooks';
 import { useAccount } from '@/features/sharing/syncHooks';
-import { useIsOnline } from '@/state/hooks';
+import { useIsOnline, useToday } from '@/state/hooks';
+
+import { getNextReportDate } from './reportText';
 
 export type ReportListStatus =
-  'loading' | 'offline' | 'failed' | 'noPass' | 'notSynced' | 'covered';
+  'loading' | 'offline' | 'failed' | 'noPass' | 'notSynced' | 'passEnding' | 'covered';
 
 /** Tells whether a shelf's list is current and, if it is, whether more reports will come. */
 export function useReportListStatus(
@@ -16,6 +18,7 @@ export function useReportListStatus(
 ): { status: ReportListStatus; reload: () => void } {
   const account = useAccount();
   const isOnline = useIsOnline();
+  const nextReportDate = getNextReportDate(useToday());
   const isSynced = useSyncedChildShelves().some(({ shelf }) => shelf.id === shelfId);
   const { entitlement, query: entitlementQuery } = useEntitlement();
   const queries = [reportsQuery, entitlementQuery];
@@ -25,8 +28,9 @@ export function useReportListStatus(
     if (!isOnline) return 'offline';
     if (queries.some((query) => query.isLoading)) return 'loading';
     if (queries.some((query) => query.isError)) return 'failed';
-    if (!isShelfCovered(entitlement, shelfId)) return 'noPass';
-    return isSynced ? 'covered' : 'notSynced';
+    if (!entitlement || !isShelfCovered(entitlement, shelfId)) return 'noPass';
+    if (!isSynced) return 'notSynced';
+    return isCoverEndingBefore(entitlement, shelfId, nextReportDate) ? 'passEnding' : 'covered';
   }
 
   return { status: getStatus(), reload: () => queries.forEach((query) => void query.refetch()) };

@@ -77,6 +77,14 @@ describe('the list', () => {
     expect(await screen.findByText('June’s report arrives July 1.')).toBeOnTheScreen();
   });
 
+  test('does not announce a report that is due after the pass ends', async () => {
+    const expiresAt = '2026-06-20T17:00:00.000Z';
+
+    await openReports({ entitlement: { ...goldPass, willRenew: false, expiresAt } });
+
+    expect(await screen.findByText(/^Your pass ends before June’s report/)).toBeOnTheScreen();
+  });
+
   test("counts another member's pass as cover", async () => {
     const coveredShelves = [{ shelfId: hanaShelf.id, displayName: 'Dad' }];
 

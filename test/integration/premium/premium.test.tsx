@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { hanaShelf } from '../../fixtures/family';
-import { pressButton, pressControl, restartApp } from '../renderApp';
+import { hanaShelf, twoChildren } from '../../fixtures/family';
+import { createPhone, launchApp, pressButton, pressControl, restartApp } from '../renderApp';
 import {
   buildErrorReply,
   createPremiumPhone,
@@ -329,6 +329,14 @@ describe('the current pass', () => {
     await screen.findByText(/You bought it through Google Play/);
 
     expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  test('is erased from a phone that is signed out', async () => {
+    const phone = createPhone(twoChildren, { entitlement: goldPass });
+
+    await launchApp(phone);
+
+    await waitFor(() => expect([...phone.storage.entries.values()].join()).not.toContain(USER_ID));
   });
 
   test('is shown after an offline restart', async () => {

@@ -7,9 +7,10 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { formatCount } from '@/domain/formatCount';
+import { MOODS } from '@/domain/records';
 import { spacing } from '@/theme/tokens';
 
-const HIGHEST_MOOD = 5;
+const HIGHEST_MOOD = MOODS.length;
 
 const TIME_OF_DAY_NAMES = {
   morning: 'Morning',

@@ -11,7 +11,7 @@ export const reportsDocument: StoredDocument<readonly ReportEntry[]> = {
 /** At three bytes a character, this stays under the 2 MB limit of one storage value. */
 const MAX_CACHE_LENGTH = 500_000;
 
-/** Keeps finished reports that the server no longer lists, as after an account is deleted. */
+/** Keeps finished reports that the server no longer lists, such as those of a paused shelf. */
 export function mergeReports(
   fetched: readonly ReportEntry[],
   cached: readonly ReportEntry[],

@@ -1,4 +1,9 @@
-import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryKey,
+  replaceEqualDeep,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { fetchReports, type ReportEntry } from '@/api/reports';
 import { useAccount } from '@/features/sharing/syncHooks';
@@ -30,7 +35,10 @@ export function useReports(shouldFetch = true): ReportsState {
       const fetched = await fetchReports(httpClient);
       const cached = readDocument(store.getState(), reportsDocument);
       const reports = mergeReports(fetched, cached);
-      await store.writeDocument(reportsDocument, () => limitCacheSize(reports));
+      // An equal list keeps its reference, so a poll does not write it to storage again.
+      await store.writeDocument(reportsDocument, () =>
+        replaceEqualDeep(cached, limitCacheSize(reports)),
+      );
       return reports;
     },
     enabled: shouldFetch && userId !== undefined && isOnline,

@@ -228,6 +228,19 @@ describe('stored reports', () => {
     expect(screen.getByRole('button', { name: MAY_ROW })).toBeOnTheScreen();
   });
 
+  test('are not written again when the server returns the same list', async () => {
+    const { phone } = await openReports();
+    await screen.findByRole('button', { name: MAY_ROW });
+    await pressButton('Back');
+    const setMany = jest.spyOn(phone.storage, 'setMany');
+
+    await pressButton(REPORTS_ROW);
+
+    await screen.findByText('June’s report arrives July 1.');
+    expect(phone.http.requests.filter(({ url }) => url === '/reports')).toHaveLength(2);
+    expect(JSON.stringify(setMany.mock.calls)).not.toContain(mayReport.id);
+  });
+
   test('are erased with the shelf that they belong to', async () => {
     const removedReport = { ...mayReport, id: 'report-removed', shelfId: 'removed-shelf' };
     const renReport = { ...mayReport, id: 'report-ren', shelfId: renShelf.id };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildReading } from '../../../dev/sampleData/recordBuilders';
 import { moonBook, oneChild, twoChildren } from '../../fixtures/family';
@@ -75,6 +75,14 @@ describe('children', () => {
     await deleteChild('Ren', ' rEN ');
     await screen.findByRole('button', { name: 'Edit Hana' });
     expect(screen.queryByRole('button', { name: 'Edit Ren' })).toBeNull();
+  });
+
+  test('deleting a child removes the exported PDFs', async () => {
+    const { fileStore } = await openSetting(/^Children/, twoChildren);
+    const location = { directory: 'cache', name: 'exports/Ren-readings.pdf' } as const;
+    await fileStore.writeText(location, 'The books we read with Ren');
+    await deleteChild('Ren', 'Ren');
+    await waitFor(async () => expect(await fileStore.hasFile(location)).toBe(false));
   });
 
   test('deleting the last child returns to first launch', async () => {

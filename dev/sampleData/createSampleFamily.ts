@@ -6,6 +6,7 @@ import { toCalendarDate } from '@/domain/calendarDate';
 import { MANUAL_ORDER_GAP } from '@/domain/commands/orderCommands';
 import type { LocalRecord } from '@/domain/library/recordTable';
 import type { Mood } from '@/domain/records';
+import { isBackupSuggestionClosedDocument } from '@/features/backup/backupDocuments';
 import type { StorageEntries } from '@/storage/migrations';
 
 import { createRandom, type Random } from './createRandom';
@@ -100,22 +101,25 @@ export function createSampleFamilyEntries(now: Date): StorageEntries {
   };
   const externalCountFields = { shelfId: hanaShelf.id, enteredAt: startTime.toISOString() };
 
-  return buildStorageEntries({
-    child: [hana, ren],
-    shelf: [hanaShelf, renShelf],
-    book: [...booksWithReadings.map(({ book }) => book), ...wantToReadBooks],
-    reading: booksWithReadings.flatMap(({ readings }) => readings),
-    goal: [
-      buildGoal({ ...goalFields, shelfId: hanaShelf.id, target: 1000 }),
-      buildGoal({ ...goalFields, shelfId: renShelf.id, target: 100 }),
-    ],
-    externalCount: [
-      buildExternalCount({
-        ...externalCountFields,
-        bookId: booksWithReadings[0]?.book.id ?? null,
-        readingCount: 12,
-      }),
-      buildExternalCount({ ...externalCountFields, readingCount: 371 }),
-    ],
-  });
+  return buildStorageEntries(
+    {
+      child: [hana, ren],
+      shelf: [hanaShelf, renShelf],
+      book: [...booksWithReadings.map(({ book }) => book), ...wantToReadBooks],
+      reading: booksWithReadings.flatMap(({ readings }) => readings),
+      goal: [
+        buildGoal({ ...goalFields, shelfId: hanaShelf.id, target: 1000 }),
+        buildGoal({ ...goalFields, shelfId: renShelf.id, target: 100 }),
+      ],
+      externalCount: [
+        buildExternalCount({
+          ...externalCountFields,
+          bookId: booksWithReadings[0]?.book.id ?? null,
+          readingCount: 12,
+        }),
+        buildExternalCount({ ...externalCountFields, readingCount: 371 }),
+      ],
+    },
+    { [isBackupSuggestionClosedDocument.name]: true },
+  );
 }

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { parseCalendarDate } from './calendarDate';
+import { parseCalendarDate, toCalendarDate } from './calendarDate';
 import type { CalendarDate, Instant } from './records';
 
 /** Both dates are included. A null date leaves that side unbounded. */
@@ -22,6 +22,10 @@ export const ALL_TIME: InstantRange = {
   start: '0000-01-01T00:00:00.000Z',
   end: '9999-12-31T23:59:59.999Z',
 };
+
+export function createDateRange(firstDay: Date, lastDay: Date): DateRange {
+  return { startDate: toCalendarDate(firstDay), endDate: toCalendarDate(lastDay) };
+}
 
 // After the year 9999 `toISOString` adds a sign, and the string no longer sorts by time.
 function toInstant(time: Date): Instant {

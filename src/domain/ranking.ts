@@ -5,8 +5,7 @@ import { startOfYear } from 'date-fns/startOfYear';
 import { subHours } from 'date-fns/subHours';
 
 import { sortBooks } from './bookSort';
-import { toCalendarDate } from './calendarDate';
-import { ALL_TIME, type InstantRange, toInstantRange } from './dateRange';
+import { ALL_TIME, createDateRange, type InstantRange, toInstantRange } from './dateRange';
 import type { Library } from './library/library';
 import { listBooks } from './library/queries';
 import { listReadingsInRange } from './library/readingsInRange';
@@ -24,7 +23,7 @@ export interface RankedBook {
 }
 
 function getRangeOfDays(firstDay: Date, lastDay: Date): InstantRange {
-  return toInstantRange({ startDate: toCalendarDate(firstDay), endDate: toCalendarDate(lastDay) });
+  return toInstantRange(createDateRange(firstDay, lastDay));
 }
 
 /** No range ends at `now`, so a reading from a phone with a fast clock is counted. */

@@ -5,8 +5,7 @@ import { startOfYear } from 'date-fns/startOfYear';
 import { subMonths } from 'date-fns/subMonths';
 import { subYears } from 'date-fns/subYears';
 
-import { toCalendarDate } from './calendarDate';
-import { ALL_DATES, type DateRange, toInstantRange } from './dateRange';
+import { ALL_DATES, createDateRange, type DateRange, toInstantRange } from './dateRange';
 import type { Library } from './library/library';
 import { listBooks } from './library/queries';
 import { listReadingsInRange } from './library/readingsInRange';
@@ -29,10 +28,6 @@ export interface ReadingRow {
 export interface BookCount {
   book: Book;
   readingCount: number;
-}
-
-function createDateRange(firstDay: Date, lastDay: Date): DateRange {
-  return { startDate: toCalendarDate(firstDay), endDate: toCalendarDate(lastDay) };
 }
 
 export function getPresetRange(preset: DateRangePreset, today: Date): DateRange {

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 
-import type { FileLocation } from '@/services/FileStore';
-import { PDF_DIRECTORY_NAME, type PdfExporter } from '@/services/PdfExporter';
+import { getExportLocation } from '@/services/FileStore';
+import type { PdfExporter } from '@/services/PdfExporter';
 import { createColors } from '@/theme/colors';
 
 import { getAbsolutePath, moveFile } from './fileSystem';
@@ -15,10 +15,7 @@ const IOS_PAGE_STYLE = '<style>@page { margin: 0; }</style>';
 
 export const pdfExporter: PdfExporter = {
   async exportPdf({ html, fileName, pageWidth, pageHeight, pageMargin }) {
-    const location: FileLocation = {
-      directory: 'cache',
-      name: `${PDF_DIRECTORY_NAME}/${fileName}.pdf`,
-    };
+    const location = getExportLocation(`${fileName}.pdf`);
     const path = getAbsolutePath(location);
     const { filePath } = await generatePDF({
       html: Platform.OS === 'ios' ? html + IOS_PAGE_STYLE : html,

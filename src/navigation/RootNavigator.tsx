@@ -6,7 +6,7 @@ import { ToastProvider } from '@/components/toast/ToastProvider';
 import { BackupProvider } from '@/features/backup/BackupProvider';
 import { Celebrations } from '@/features/goals/Celebrations';
 import { PremiumBackgroundTasks } from '@/features/premium/PremiumBackgroundTasks';
-import { useExportCleanup } from '@/features/readingList/useExportCleanup';
+import { useExportCleanup } from '@/features/shell/useExportCleanup';
 import { ReadingSheetProvider } from '@/features/readings/ReadingSheetProvider';
 import { InviteLinkListener } from '@/features/sharing/InviteLinkListener';
 import { SaveFailureNotice } from '@/features/shell/SaveFailureNotice';

@@ -8,6 +8,13 @@ export interface FileLocation {
   name: string;
 }
 
+/** Holds the files that the user shares. The app empties it at launch. */
+export const EXPORT_DIRECTORY: FileLocation = { directory: 'cache', name: 'exports' };
+
+export function getExportLocation(fileName: string): FileLocation {
+  return { ...EXPORT_DIRECTORY, name: `${EXPORT_DIRECTORY.name}/${fileName}` };
+}
+
 /** The app's private files. A write creates the subdirectory and replaces an existing file. */
 export interface FileStore {
   writeText(location: FileLocation, text: string): Promise<void>;

@@ -1,8 +1,5 @@
 import type { FileLocation } from './FileStore';
 
-/** The subdirectory of the cache that holds the exported files. */
-export const PDF_DIRECTORY_NAME = 'exports';
-
 export interface PdfRequest {
   /**
    * A complete HTML document. Its CSS `@page` rule declares the same size and margin. iOS does not

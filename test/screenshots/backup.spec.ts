@@ -30,7 +30,7 @@ async function pickFixture(page: Page, buttonName: string, fileName: string): Pr
 }
 
 test('connecting', async ({ openPhone }) => {
-  const page = await openPhone({ data: 'sample' });
+  const page = await openPhone({ data: 'large' });
   await captureAfterText(page, 'Keep these readings safe', 'suggestion');
   await openBackupScreen(page);
   await captureAfterText(page, 'Keep every story safe', 'not-connected');

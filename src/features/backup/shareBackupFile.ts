@@ -1,6 +1,6 @@
 import { parseBackup } from '@/domain/backup/parseBackup';
 import { toCalendarDate } from '@/domain/calendarDate';
-import type { FileLocation } from '@/services/FileStore';
+import { getExportLocation } from '@/services/FileStore';
 import type { AppDependencies } from '@/state/AppContext';
 
 import { isBackupSuggestionClosedDocument } from './backupDocuments';
@@ -12,7 +12,7 @@ export async function shareBackupFile({ store, services }: AppDependencies): Pro
   // A file that a restore would refuse must not look like a backup.
   parseBackup(text);
   const name = `oncemore-backup-${toCalendarDate(now)}.json`;
-  const location: FileLocation = { directory: 'cache', name };
+  const location = getExportLocation(name);
   await services.fileStore.writeText(location, text);
   await services.shareSheet.shareFile(location, 'application/json');
   await store.writeDocument(isBackupSuggestionClosedDocument, () => true);

@@ -21,7 +21,7 @@ import { ChildSwitcher } from '@/features/children/ChildSwitcher';
 import { waitForPaint } from '@/features/csv/waitForPaint';
 import { Introduction } from '@/features/sharing/Introduction';
 import { useRootNavigation } from '@/features/shell/useRootNavigation';
-import type { FileLocation } from '@/services/FileStore';
+import { getExportLocation } from '@/services/FileStore';
 import { useApp } from '@/state/AppContext';
 import { useLibrary, useSelectedChildShelf } from '@/state/hooks';
 
@@ -39,7 +39,7 @@ export function ExportScreen(): ReactElement {
   async function shareCsv(): Promise<void> {
     await waitForPaint();
     const name = createExportFileName(child.name, services.getNow());
-    const location: FileLocation = { directory: 'cache', name };
+    const location = getExportLocation(name);
     await services.fileStore.writeText(location, serializeShelfCsv(library, shelf.id));
     // A long export can finish after the user has left the screen.
     if (navigation.isFocused()) await services.shareSheet.shareFile(location, 'text/csv');

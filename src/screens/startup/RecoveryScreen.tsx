@@ -6,13 +6,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { StackScreen } from '@/components/StackScreen';
 import { ToastProvider } from '@/components/toast/ToastProvider';
 import type { ReloadOptions } from '@/features/shell/useStartup';
-import type { FileLocation } from '@/services/FileStore';
+import { getExportLocation } from '@/services/FileStore';
 import type { Services } from '@/services/Services';
 import { recoverStorage } from '@/state/recoverStorage';
 import type { CorruptStorage, LoadFailure } from '@/storage/loadSnapshot';
 import { exportRawData } from '@/storage/recovery';
 
-const RAW_DATA_FILE: FileLocation = { directory: 'cache', name: 'oncemore-raw-data.json' };
+const RAW_DATA_FILE = getExportLocation('oncemore-raw-data.json');
 
 const EXPLANATIONS: Record<LoadFailure['status'], { title: string; message: string }> = {
   corrupt: {

@@ -189,6 +189,6 @@ test('Save to a file shares a valid backup without a connection', async () => {
   await pressButton('Save to a file');
 
   const [file] = phone.shareSheet.sharedFiles;
-  expect(file?.location.name).toBe('oncemore-backup-2026-06-15.json');
+  expect(file?.location.name).toBe('exports/oncemore-backup-2026-06-15.json');
   expect(parseBackup(file?.text ?? '').readings).toHaveLength(2);
 });

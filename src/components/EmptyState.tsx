@@ -7,6 +7,7 @@ import type { Action } from './action';
 import { Button } from './Button';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { Text } from './Text';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -23,8 +24,9 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShortWindow && styles.shortContainer]}>
       <Illustration name={illustration} />
       <View style={styles.text}>
         <Text role="heading" variant="heading" align="center">
@@ -54,6 +56,7 @@ const styles = StyleSheet.create({
     gap: spacing.gutter,
     paddingVertical: spacing.xl,
   },
+  shortContainer: { gap: spacing.md, paddingVertical: 0 },
   text: { width: '100%', maxWidth: 300, gap: spacing.sm },
   actions: { width: '100%', maxWidth: 270, gap: 10 },
 });

@@ -16,7 +16,8 @@ import { pressButton } from '../playwright/userActions';
 
 async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
   const element = page.getByText(text).filter({ visible: true }).first();
-  await element.scrollIntoViewIfNeeded();
+  // A refetch can replace the element during the scroll.
+  await expect(() => element.scrollIntoViewIfNeeded()).toPass();
   await expect(element).toBeVisible();
   await captureScreen(page, `premium/${name}`);
 }

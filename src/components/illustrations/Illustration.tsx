@@ -6,19 +6,22 @@ import { ART_COLORS } from '@/theme/artColors';
 import { useTheme } from '@/theme/useTheme';
 
 import { CoverArt } from '../cover/CoverArt';
+import { useIsShortWindow } from '../useIsShortWindow';
 import { ILLUSTRATION_SHAPES, type Shape } from './illustrationShapes';
 
 export type IllustrationName = keyof typeof ILLUSTRATION_SHAPES;
 
 const WIDTH = 270;
 const HEIGHT = 130;
+const SHORT_WINDOW_SCALE = 0.55;
 
 export function Illustration({ name }: { name: IllustrationName }): ReactElement {
   const { colors } = useTheme();
+  const isShortWindow = useIsShortWindow();
   const palette = { ...colors, ...ART_COLORS };
   const shapes: Shape[] = ILLUSTRATION_SHAPES[name];
   return (
-    <View aria-hidden style={styles.illustration}>
+    <View aria-hidden style={[styles.illustration, isShortWindow && styles.scaledDown]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         {shapes.map(({ path, fill, stroke, strokeWidth = 3, isDashed }, index) => (
           <Path
@@ -58,6 +61,10 @@ export function Illustration({ name }: { name: IllustrationName }): ReactElement
 
 const styles = StyleSheet.create({
   illustration: { alignSelf: 'center', width: WIDTH, height: HEIGHT },
+  scaledDown: {
+    transform: [{ scale: SHORT_WINDOW_SCALE }],
+    marginVertical: (HEIGHT * (SHORT_WINDOW_SCALE - 1)) / 2,
+  },
   book: { position: 'absolute', bottom: 8 },
   leftBook: { left: 7 },
   rightBook: { right: 5 },

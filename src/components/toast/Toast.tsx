@@ -38,7 +38,7 @@ export function Toast({
       <View style={styles.row}>
         <View accessible role="status" style={[styles.message, messageWidthStyle]}>
           <Icon icon={TONE_ICONS[tone]} tone={tone === 'danger' ? 'danger' : 'primary'} />
-          <Text variant="chip" style={styles.messageText}>
+          <Text variant="chip" numberOfLines={4} style={styles.messageText}>
             {message}
           </Text>
         </View>

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { OpenSheetIdsContext } from '@/components/sheet/sheetContexts';
 import { Text } from '@/components/Text';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { useIsForeground } from '@/features/shell/useIsForeground';
 import { useApp } from '@/state/AppContext';
 import { withAlpha } from '@/theme/colors';
@@ -23,7 +24,7 @@ const OTHER_BARCODE_HINT =
   'That’s a price barcode. Look for one that starts with 978, also inside the cover.';
 
 interface BarcodePanelProps {
-  /** Leaves room for a result below the camera. */
+  /** Leaves room for a result. On a short window the camera is hidden meanwhile. */
   isCompact: boolean;
   isPaused: boolean;
   onIsbn: (isbn: string) => void;
@@ -39,6 +40,7 @@ export function BarcodePanel({
   const styles = useStyles();
   const { barcodeScanner, links } = useApp().services;
   const permission = useCameraPermission();
+  const isShortWindow = useIsShortWindow();
   const isFocused = useIsFocused();
   const isBehindSheet = useContext(OpenSheetIdsContext).length > 0;
   const isActive = useIsForeground() && isFocused && !isBehindSheet && !isPaused;
@@ -47,7 +49,7 @@ export function BarcodePanel({
   const [hasFailed, setHasFailed] = useState(false);
   const keywordAction = { label: 'Search by keyword', icon: Search, onPress: onSearchByKeyword };
 
-  if (isCompact && (permission === 'denied' || hasFailed)) return null;
+  if (isCompact && (isShortWindow || permission === 'denied' || hasFailed)) return null;
   if (permission === 'denied') {
     return (
       <EmptyState
@@ -71,7 +73,13 @@ export function BarcodePanel({
     );
   }
   return (
-    <View style={[styles.camera, isCompact && styles.compactCamera]}>
+    <View
+      style={[
+        styles.camera,
+        isShortWindow && styles.shortCamera,
+        isCompact && styles.compactCamera,
+      ]}
+    >
       {permission === 'granted' && (
         <View style={StyleSheet.absoluteFill}>
           <barcodeScanner.ScannerView
@@ -112,6 +120,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.cameraBackground,
   },
+  shortCamera: { minHeight: 260 },
   compactCamera: { minHeight: 150 },
   frame: {
     width: '70%',

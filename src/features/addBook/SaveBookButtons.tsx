@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { SecondaryActions } from '@/components/SecondaryActions';
 import { useSelectedChildShelf } from '@/state/hooks';
 
 import type { BookOptionValues } from './useDefaultBookOptions';
@@ -16,32 +16,17 @@ interface SaveBookButtonsProps {
 export function SaveBookButtons({ addAnotherLabel, onSave }: SaveBookButtonsProps): ReactElement {
   const { child } = useSelectedChildShelf();
   const list = useWatch<BookOptionValues, 'list'>({ name: 'list' });
-  const secondaryProps = {
-    variant: 'plain',
-    size: 'small',
-    style: styles.secondaryButton,
-  } as const;
+  const logAction = { label: 'Save and log a reading', onPress: () => onSave('logReading') };
+  const addAnotherAction = { label: addAnotherLabel, onPress: () => onSave('addAnother') };
   return (
     <>
       <Button
         label={list === 'read' ? `Save to ${child.name}’s shelf` : 'Save to Want to Read'}
         onPress={() => onSave('save')}
       />
-      <View style={styles.secondaryButtons}>
-        {list === 'read' && (
-          <Button
-            {...secondaryProps}
-            label="Save and log a reading"
-            onPress={() => onSave('logReading')}
-          />
-        )}
-        <Button {...secondaryProps} label={addAnotherLabel} onPress={() => onSave('addAnother')} />
-      </View>
+      <SecondaryActions
+        actions={list === 'read' ? [logAction, addAnotherAction] : [addAnotherAction]}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  secondaryButtons: { flexDirection: 'row' },
-  secondaryButton: { flex: 1, paddingHorizontal: 0 },
-});

@@ -3,14 +3,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
 import { SettingsRow } from '@/components/SettingsRow';
+import { SecondaryActions } from '@/components/SecondaryActions';
 import { StackScreen } from '@/components/StackScreen';
-import { spacing } from '@/theme/tokens';
 
 import { SyncNotices } from './SyncNotices';
 
@@ -24,20 +23,12 @@ export function SharingPitch(): ReactElement {
       footer={
         <>
           <Button label="Turn on sharing" onPress={() => navigation.navigate('TurnOnSharing')} />
-          <View style={styles.links}>
-            <Button
-              label="I have an invite"
-              variant="plain"
-              size="small"
-              onPress={() => navigation.navigate('AcceptInvite')}
-            />
-            <Button
-              label="Use a recovery code"
-              variant="plain"
-              size="small"
-              onPress={() => navigation.navigate('SignIn')}
-            />
-          </View>
+          <SecondaryActions
+            actions={[
+              { label: 'I have an invite', onPress: () => navigation.navigate('AcceptInvite') },
+              { label: 'Use a recovery code', onPress: () => navigation.navigate('SignIn') },
+            ]}
+          />
         </>
       }
     >
@@ -67,12 +58,3 @@ export function SharingPitch(): ReactElement {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-around',
-    columnGap: spacing.sm,
-  },
-});

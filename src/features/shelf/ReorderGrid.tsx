@@ -9,7 +9,8 @@ import { BookCover } from '@/features/books/BookCover';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/tokens';
 
-const COLUMN_COUNT = 3;
+/** Below this width, a third of the row is too small for a cover to show its title. */
+const MIN_THREE_COLUMN_WIDTH = 360;
 const SELECTION_BORDER_WIDTH = 2;
 const CELL_PADDING = 3;
 
@@ -31,12 +32,14 @@ export function ReorderGrid({
   const styles = useStyles();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const hasScrolledRef = useRef(false);
-  const cellSize = (useWindowDimensions().width - 2 * spacing.lg) / COLUMN_COUNT;
+  const { width } = useWindowDimensions();
+  const columnCount = width < MIN_THREE_COLUMN_WIDTH ? 2 : 3;
+  const cellSize = (width - 2 * spacing.lg) / columnCount;
   const coverSize = cellSize - 2 * (SELECTION_BORDER_WIDTH + CELL_PADDING);
 
   function scrollToSelection(_contentWidth: number, contentHeight: number): void {
     const selectedIndex = books.findIndex((book) => book.id === selectedBookId);
-    const y = Math.max(0, Math.floor(selectedIndex / COLUMN_COUNT) - 1) * cellSize;
+    const y = Math.max(0, Math.floor(selectedIndex / columnCount) - 1) * cellSize;
     // The grid reports its full height only after it has measured its cells.
     if (hasScrolledRef.current || contentHeight <= y) return;
     hasScrolledRef.current = true;
@@ -66,7 +69,7 @@ export function ReorderGrid({
     >
       <Sortable.Grid
         data={books}
-        columns={COLUMN_COUNT}
+        columns={columnCount}
         keyExtractor={(book) => book.id}
         renderItem={renderCell}
         scrollableRef={scrollRef}

@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { CoverFan } from '@/components/cover/CoverFan';
+import { SecondaryActions } from '@/components/SecondaryActions';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import type { ChildFields } from '@/domain/commands/childCommands';
 import { ChildNameAndBirthdayFields } from '@/features/children/ChildNameAndBirthdayFields';
 import { useChildForm } from '@/features/children/useChildForm';
@@ -19,6 +21,7 @@ import { spacing } from '@/theme/tokens';
 export function FirstLaunchScreen(): ReactElement {
   const { store } = useApp();
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const form = useChildForm();
   const name = useWatch({ control: form.control, name: 'name' }).trim();
   const { submitForm } = useFormSubmission(form);
@@ -35,27 +38,21 @@ export function FirstLaunchScreen(): ReactElement {
             label={name === '' ? 'Start a shelf' : `Start ${name}’s shelf`}
             onPress={() => submitForm(startShelf)}
           />
-          <View style={styles.links}>
-            <Button
-              label="I have an invite"
-              variant="plain"
-              size="small"
-              onPress={() => navigation.navigate('AcceptInvite')}
-            />
-            <Button
-              label="Restore my records"
-              variant="plain"
-              size="small"
-              onPress={() => navigation.navigate('Restore')}
-            />
-          </View>
+          <SecondaryActions
+            actions={[
+              { label: 'I have an invite', onPress: () => navigation.navigate('AcceptInvite') },
+              { label: 'Restore my records', onPress: () => navigation.navigate('Restore') },
+            ]}
+          />
         </>
       }
     >
       <FirstLaunchSyncBanners />
-      <View style={styles.artwork}>
-        <CoverFan />
-      </View>
+      {!isShortWindow && (
+        <View style={styles.artwork}>
+          <CoverFan />
+        </View>
+      )}
       <View style={styles.introduction}>
         <Text variant="caption" tone="accent">
           Oncemore
@@ -73,6 +70,5 @@ export function FirstLaunchScreen(): ReactElement {
 const styles = StyleSheet.create({
   artwork: { alignItems: 'center', paddingTop: spacing.xl, paddingBottom: spacing.sm },
   introduction: { gap: spacing.sm },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
   title: { maxWidth: 260 },
 });

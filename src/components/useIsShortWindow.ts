@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_REGULAR_HEIGHT = 700;
+
+/** True on a small phone or with large text, where artwork must leave room for the controls. */
+export function useIsShortWindow(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_REGULAR_HEIGHT;
+}

@@ -67,6 +67,7 @@ export default defineConfig<PhoneFixtureOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'bench', testDir: 'bench' },
     createScreenshotProject('screenshots', {}),
     ...createVariantProjects(process.env.SCREENSHOT_VARIANTS ?? ''),
   ],

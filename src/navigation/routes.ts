@@ -7,10 +7,9 @@ import type { AddBookMethod } from '@/state/preferences';
 
 import type { BackupRouteParams } from './backupScreens';
 import type { CsvRouteParams } from './csvScreens';
+import type { PremiumRouteParams } from './premiumScreens';
 import type { ProgressRouteParams } from './progressScreens';
 import type { SharingRouteParams } from './sharingScreens';
-
-import type { PremiumRouteParams } from './premiumScreens';
 
 export type TabRouteParams = {
   Shelf: undefined;

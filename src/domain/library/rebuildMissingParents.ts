@@ -1,5 +1,5 @@
-import type { LocalRecord } from './recordTable';
 import { findRecord, type Library, listRecords, updateLibrary } from './library';
+import type { LocalRecord } from './recordTable';
 
 // Any version from the server is later than this one and replaces it.
 const PLACEHOLDER_INSTANT = new Date(0).toISOString();

@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
-import { SettingsRow } from '@/components/SettingsRow';
 import { SecondaryActions } from '@/components/SecondaryActions';
+import { SettingsRow } from '@/components/SettingsRow';
 import { StackScreen } from '@/components/StackScreen';
 
 import { SyncNotices } from './SyncNotices';

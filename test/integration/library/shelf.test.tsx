@@ -3,7 +3,6 @@ import { screen, userEvent } from '@testing-library/react-native';
 import * as bookCover from '@/features/books/BookCover';
 
 import { buildBook, buildReading } from '../../../dev/sampleData/recordBuilders';
-import { emitAppState } from '../emitAppState';
 import {
   buildMemberDocuments,
   hanaShelf,
@@ -11,6 +10,7 @@ import {
   oneChild,
   twoChildren,
 } from '../../fixtures/family';
+import { emitAppState } from '../emitAppState';
 import { fillField, openTab, pressButton, pressControl, renderApp, restartApp } from '../renderApp';
 
 const shelfId = hanaShelf.id;

@@ -24,6 +24,8 @@ export class NetworkError extends Error {
   }
 }
 
+export class TimeoutError extends NetworkError {}
+
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }

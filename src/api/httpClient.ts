@@ -1,9 +1,15 @@
-import axios, { type AxiosInstance, type AxiosResponse, isAxiosError, isCancel } from 'axios';
+import axios, {
+  AxiosError,
+  type AxiosInstance,
+  type AxiosResponse,
+  isAxiosError,
+  isCancel,
+} from 'axios';
 import { z } from 'zod';
 
 import type { Services } from '@/services/Services';
 
-import { ApiError, NetworkError } from './errors';
+import { ApiError, NetworkError, TimeoutError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -20,6 +26,7 @@ function getRetryAfterMs(response: AxiosResponse | undefined): number | null {
 
 function convertError(error: unknown): unknown {
   if (isCancel(error) || !isAxiosError(error)) return error;
+  if (error.code === AxiosError.ECONNABORTED) return new TimeoutError(error.message);
   const { response } = error;
   const body = errorBodySchema.safeParse(response?.data);
   if (!response || !body.success) return new NetworkError(error.message, getRetryAfterMs(response));

@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { findBookByIsbn } from './bookMatching';
 import { compareText } from './compareText';
-import { isUndoneImport } from './csv/importedRecords';
+import { isDiscardedRecord } from './discardedRecords';
 import type { Library } from './library/library';
 import { DELETED_BOOK_RETENTION_DAYS } from './limits';
 import type { Book } from './records';
@@ -10,9 +10,10 @@ import { getBookTotal } from './totals';
 
 /** A book that was restored into a live book with its ISBN has nothing left to restore. */
 function isRestorable(library: Library, book: Book): boolean {
-  if (!book.deleted || book.mergedIntoBookId !== null || isUndoneImport(book)) return false;
-  if (book.isbn === null || getBookTotal(library, book.id) > 0) return true;
-  return findBookByIsbn(library, book.shelfId, book.isbn) === undefined;
+  if (!book.deleted || book.mergedIntoBookId !== null) return false;
+  if (getBookTotal(library, book.id) > 0) return true;
+  if (isDiscardedRecord(book)) return false;
+  return book.isbn === null || findBookByIsbn(library, book.shelfId, book.isbn) === undefined;
 }
 
 /** The last deleted book comes first. A deleted book's `updatedAt` is its deletion time. */

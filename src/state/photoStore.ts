@@ -1,3 +1,4 @@
+import { createTaskQueue } from '@/domain/createTaskQueue';
 import type { FileStore } from '@/services/FileStore';
 import { getPhotoLocation, listStoredPhotoIds } from '@/storage/photoFiles';
 
@@ -23,17 +24,11 @@ export function createPhotoStore(fileStore: FileStore): PhotoStore {
   const urisById = new Map<string, string>();
   const retentions = new Set<{ photoId: string }>();
   const listeners = new Set<() => void>();
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  // Writes run in order, so an earlier erasure cannot remove a photo that is saved again.
+  const enqueueWrite = createTaskQueue();
 
   function notifyListeners(): void {
     listeners.forEach((listener) => listener());
-  }
-
-  /** Writes run in order, so an earlier erasure cannot remove a photo that is saved again. */
-  function enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const result = lastWrite.then(write);
-    lastWrite = result.catch(() => undefined);
-    return result;
   }
 
   async function loadUri(photoId: string): Promise<void> {

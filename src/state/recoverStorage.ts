@@ -1,10 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 
-import { rebuildMissingParents } from '@/domain/library/rebuildMissingParents';
+import { rebuildMissingBooks, rebuildMissingParents } from '@/domain/library/rebuildMissingParents';
 import type { Services } from '@/services/Services';
 import type { CorruptStorage } from '@/storage/loadSnapshot';
 import { quarantineUnreadableValues } from '@/storage/recovery';
-import { updateDocument } from '@/storage/snapshot';
+import { readDocument, updateDocument } from '@/storage/snapshot';
 
 import { shelfConnectionsDocument } from './sharingDocuments';
 
@@ -16,7 +16,14 @@ export function recoverStorage(
   services: Pick<Services, 'storage' | 'getNow'>,
   corruptStorage: CorruptStorage,
 ): Promise<void> {
-  const { library, documents } = corruptStorage.readableSnapshot;
+  const { readableSnapshot } = corruptStorage;
+  const { documents } = readableSnapshot;
+  // Sync returns the books of a shared shelf, and a placeholder could put one on the wrong shelf.
+  const hasSharedShelves =
+    Object.keys(readDocument(readableSnapshot, shelfConnectionsDocument)).length > 0;
+  const library = hasSharedShelves
+    ? readableSnapshot.library
+    : rebuildMissingBooks(readableSnapshot.library, createUuid);
   const repairedSnapshot = updateDocument(
     { library: rebuildMissingParents(library, createUuid), documents },
     shelfConnectionsDocument,

@@ -21,7 +21,7 @@ export interface ShelfConnection {
   cursor: string | null;
   /** Set when the server answered `not_member`, until it lists the shelf again. */
   isMembershipMissing?: boolean;
-  /** Set by a restore, until the shelf's next successful sync. */
+  /** Set while the shelf's records come only from a backup, until its next successful sync. */
   isRestored?: boolean;
 }
 
@@ -31,7 +31,7 @@ export const shelfConnectionsDocument: StoredDocument<Readonly<Record<string, Sh
   defaultValue: {},
 };
 
-/** The shelves that the user chose not to upload at sign-in. */
+/** The shelves that the user chose not to upload at sign-in, and unshared ones from a restore. */
 export const excludedShelfIdsDocument: StoredDocument<readonly string[]> = {
   name: 'excludedShelfIds',
   defaultValue: [],
@@ -49,4 +49,11 @@ export function getShelfRole(snapshot: Snapshot, shelfId: string): Role {
 
 export function canEditShelf(snapshot: Snapshot, shelfId: string): boolean {
   return getShelfRole(snapshot, shelfId) !== 'supporter';
+}
+
+/** Whether the shelf syncs under the signed-in account. */
+export function isShelfSynced(snapshot: Snapshot, shelfId: string): boolean {
+  const connection = readDocument(snapshot, shelfConnectionsDocument)[shelfId];
+  if (!connection || connection.isMembershipMissing) return false;
+  return connection.accountId === readDocument(snapshot, accountDocument)?.userId;
 }

@@ -7,14 +7,23 @@ import {
 import { type ChildShelf, listChildShelves } from '@/domain/library/queries';
 import { eraseShelf } from '@/domain/library/shelfRecords';
 import type { Shelf, SortMode } from '@/domain/records';
-import { readDocument, type Snapshot } from '@/storage/snapshot';
+import { readDocument, type Snapshot, updateDocument } from '@/storage/snapshot';
 
 import type { LibraryStore } from './libraryStore';
 import { selectedShelfIdDocument, supporterSortModesDocument } from './preferences';
-import { canEditShelf, shelfConnectionsDocument } from './sharingDocuments';
+import { canEditShelf, isShelfSynced, shelfConnectionsDocument } from './sharingDocuments';
 
 export function listEditableChildShelves(snapshot: Snapshot): ChildShelf[] {
   return listChildShelves(snapshot.library).filter(({ shelf }) => canEditShelf(snapshot, shelf.id));
+}
+
+/** Erases the shelf's records and its connection. */
+export function removeShelf(snapshot: Snapshot, shelfId: string): Snapshot {
+  const next = { ...snapshot, library: eraseShelf(snapshot.library, shelfId) };
+  if (!readDocument(next, shelfConnectionsDocument)[shelfId]) return next;
+  return updateDocument(next, shelfConnectionsDocument, (connections) =>
+    Object.fromEntries(Object.entries(connections).filter(([id]) => id !== shelfId)),
+  );
 }
 
 // Each action resolves to whether its change was stored.
@@ -33,15 +42,12 @@ export async function addAndSelectChild(
   return shelf ? selectShelf(store, shelf.record.id) : isSaved;
 }
 
-/** A shelf that has never synced is erased at once. Sync erases any other after uploading this. */
+/** Sync erases a synced shelf after uploading this. Any other is erased from this phone only. */
 export async function deleteChild(store: LibraryStore, shelfId: string): Promise<boolean> {
-  if (readDocument(store.getState(), shelfConnectionsDocument)[shelfId]) {
+  if (isShelfSynced(store.getState(), shelfId)) {
     return (await store.execute(markChildDeleted, shelfId)).isSaved;
   }
-  return store.write((snapshot) => ({
-    ...snapshot,
-    library: eraseShelf(snapshot.library, shelfId),
-  }));
+  return store.write((snapshot) => removeShelf(snapshot, shelfId));
 }
 
 export function getSortMode(snapshot: Snapshot, shelf: Shelf): SortMode {

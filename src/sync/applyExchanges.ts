@@ -13,6 +13,14 @@ export interface Exchange {
 
 type BookEntryChange = RecordChange<'reading' | 'externalCount'>;
 
+function isBlockedByLocalEdit(library: Library, { recordType, record }: RecordChange): boolean {
+  if (!findRecord(library, recordType, record.id)?.pending) return false;
+  // A shelf that storage recovery gave a placeholder child is one that the server never accepts.
+  return (
+    recordType !== 'shelf' || findRecord(library, 'shelf', record.id)?.childId === record.childId
+  );
+}
+
 /** The server's version of each record that the exchanges settled or received. */
 function collectServerVersions(library: Library, exchanges: readonly Exchange[]): RecordChange[] {
   const versions = new Map<string, RecordChange>();
@@ -33,10 +41,7 @@ function collectServerVersions(library: Library, exchanges: readonly Exchange[])
     for (const change of response.changes) versions.set(getChangeKey(change), change);
   }
   return [...versions]
-    .filter(
-      ([key, { recordType, record }]) =>
-        settledKeys.has(key) || !findRecord(library, recordType, record.id)?.pending,
-    )
+    .filter(([key, change]) => settledKeys.has(key) || !isBlockedByLocalEdit(library, change))
     .map(([, change]) => change);
 }
 

@@ -9,7 +9,7 @@ import { memoizeByReference } from '@/domain/memoizeByReference';
 import type { RecordChange } from '@/domain/recordChange';
 import type { BaseRecord, Book, RecordType } from '@/domain/records';
 
-const MAX_PAGE_RECORD_COUNT = 1_000;
+export const MAX_PAGE_RECORD_COUNT = 1_000;
 const MAX_PAGE_BYTES = 1_000_000;
 
 /** A change whose record is the library's own object, so identity shows that it is unedited. */
@@ -97,8 +97,8 @@ function estimateBytes(value: unknown): number {
 }
 
 /** Returns a prefix of `changes` that fits in one request. */
-export function takePage(changes: readonly LocalChange[]): LocalChange[] {
-  let page = changes.slice(0, MAX_PAGE_RECORD_COUNT);
+export function takePage(changes: readonly LocalChange[], maxRecordCount: number): LocalChange[] {
+  let page = changes.slice(0, maxRecordCount);
   while (page.length > 1 && estimateBytes(page) > MAX_PAGE_BYTES) {
     page = page.slice(0, Math.floor(page.length / 2));
   }

@@ -20,10 +20,11 @@ export function listUnsentChanges(
   shelfId: string,
   rejections: readonly RejectedChange[],
 ): LocalChange[] {
-  const pendingChanges = listPendingChanges(library, shelfId);
-  if (findChild(library, shelfId)?.deleted) return pendingChanges.filter(isShelfOrChild);
   const rejectedRecords = new Set<object>(rejections.map(({ change }) => change.record));
-  return pendingChanges.filter(({ record }) => !rejectedRecords.has(record));
+  const changes = listPendingChanges(library, shelfId).filter(
+    ({ record }) => !rejectedRecords.has(record),
+  );
+  return findChild(library, shelfId)?.deleted ? changes.filter(isShelfOrChild) : changes;
 }
 
 function listNewRejections(shelfId: string, { sentChanges, response }: Exchange): RejectedChange[] {

@@ -1,6 +1,11 @@
 import { isSameName } from '@/domain/commands/childCommands';
 import { type ChildShelf, listChildShelves } from '@/domain/library/queries';
-import { accountDocument, getShelfRole, shelfConnectionsDocument } from '@/state/sharingDocuments';
+import {
+  accountDocument,
+  getShelfRole,
+  isShelfSynced,
+  shelfConnectionsDocument,
+} from '@/state/sharingDocuments';
 import { readDocument, type Snapshot } from '@/storage/snapshot';
 
 import { listPendingChanges } from './localChanges';
@@ -18,10 +23,9 @@ export interface SameChildCandidate {
 
 /** The shelves that sync under the signed-in account. Empty when signed out. */
 export function listSyncedShelfIds(snapshot: Snapshot): string[] {
-  const userId = readDocument(snapshot, accountDocument)?.userId;
-  return Object.entries(readDocument(snapshot, shelfConnectionsDocument))
-    .filter(([, connection]) => connection.accountId === userId && !connection.isMembershipMissing)
-    .map(([shelfId]) => shelfId);
+  return Object.keys(readDocument(snapshot, shelfConnectionsDocument)).filter((shelfId) =>
+    isShelfSynced(snapshot, shelfId),
+  );
 }
 
 /** The children who exist only on this phone. Signing in asks which of them to upload. */

@@ -1,5 +1,7 @@
 import * as accountsApi from '@/api/accounts';
+import { ApiError } from '@/api/errors';
 import * as sharingApi from '@/api/sharing';
+import { fetchShelves } from '@/api/sync';
 import { findChildShelf } from '@/domain/library/queries';
 import {
   type Account,
@@ -35,7 +37,7 @@ export interface SessionController {
   renameAccount(displayName: string): Promise<void>;
   /** The stored code. It outlives a 401 and, on iOS, a reinstall. */
   getRecoveryCode(): Promise<string | null>;
-  /** Also signs the account's other phones out. */
+  /** Also signs the account's other phones out. A lost response leaves no stored code. */
   replaceRecoveryCode(): Promise<string>;
 }
 
@@ -126,10 +128,23 @@ export function createSessionController(dependencies: ControllerDependencies): S
 
     replaceRecoveryCode: () =>
       runExclusively(async () => {
-        const recoveryCode = await accountsApi.replaceRecoveryCode(httpClient);
-        await tokenStore.setToken('recoveryCode', recoveryCode);
-        await updateAccount({ recoveryCodeSavedAt: getNow().toISOString() });
-        return recoveryCode;
+        // Offline, this request fails while the stored code is still known to be valid.
+        await fetchShelves(httpClient);
+        const previousCode = await tokenStore.getToken('recoveryCode');
+        // If the response is lost, the server may have replaced the code.
+        await tokenStore.removeToken('recoveryCode');
+        try {
+          const recoveryCode = await accountsApi.replaceRecoveryCode(httpClient);
+          await tokenStore.setToken('recoveryCode', recoveryCode);
+          return recoveryCode;
+        } catch (error) {
+          if (error instanceof ApiError && previousCode !== null) {
+            await tokenStore.setToken('recoveryCode', previousCode);
+          }
+          throw error;
+        } finally {
+          await updateAccount({ recoveryCodeSavedAt: getNow().toISOString() });
+        }
       }),
   };
 }

@@ -1,8 +1,7 @@
 import type { ShelfSummary } from '@/api/sync';
-import { copyShelfRecords } from '@/domain/library/copyShelf';
-import { updateLibrary } from '@/domain/library/library';
-import { eraseShelf, listShelfRecords } from '@/domain/library/shelfRecords';
-import type { RecordChange } from '@/domain/recordChange';
+import { copyShelfRecords, deriveShelfCopy } from '@/domain/library/copyShelf';
+import { findRecord } from '@/domain/library/library';
+import { listShelfRecords, type ShelfRecords } from '@/domain/library/shelfRecords';
 import { RECORD_TYPES } from '@/domain/records';
 import { selectedShelfIdDocument } from '@/state/preferences';
 import {
@@ -10,9 +9,10 @@ import {
   type ShelfConnection,
   shelfConnectionsDocument,
 } from '@/state/sharingDocuments';
+import { removeShelf } from '@/state/shelfActions';
 import { readDocument, type Snapshot, updateDocument } from '@/storage/snapshot';
 
-import { listPendingChanges, storeChanges } from './localChanges';
+import { listPendingChanges, type LocalChange, storeChanges } from './localChanges';
 import { listUnsharedChildShelves } from './selectors';
 
 export function findConnection(snapshot: Snapshot, shelfId: string): ShelfConnection | undefined {
@@ -44,6 +44,12 @@ export function updateConnection(
   return setConnection(snapshot, shelfId, { ...getConnection(snapshot, shelfId), ...fields });
 }
 
+function listChanges(records: ShelfRecords): LocalChange[] {
+  return RECORD_TYPES.flatMap((recordType) =>
+    records[recordType].map((record) => ({ recordType, record }) as LocalChange),
+  );
+}
+
 /** Makes the next sync download the whole shelf, and upload it unless the member is a supporter. */
 export function resetShelf(snapshot: Snapshot, shelfId: string): Snapshot {
   const next = updateConnection(snapshot, shelfId, { cursor: null });
@@ -51,19 +57,21 @@ export function resetShelf(snapshot: Snapshot, shelfId: string): Snapshot {
   const records = listShelfRecords(next.library, shelfId);
   // Only the server can record a merge.
   records.book = records.book.filter((book) => book.mergedIntoBookId === null);
-  const changes = RECORD_TYPES.flatMap((recordType) =>
-    records[recordType]
-      .filter((record) => !record.pending)
-      .map((record) => ({ recordType, record }) as RecordChange),
-  );
+  const changes = listChanges(records).filter(({ record }) => !record.pending);
   return { ...next, library: storeChanges(next.library, changes, true) };
 }
 
-/** Erases the shelf's records and its connection. */
-export function removeShelf(snapshot: Snapshot, shelfId: string): Snapshot {
-  const next = { ...snapshot, library: eraseShelf(snapshot.library, shelfId) };
-  return updateDocument(next, shelfConnectionsDocument, (connections) =>
-    Object.fromEntries(Object.entries(connections).filter(([id]) => id !== shelfId)),
+function replaceShelf(snapshot: Snapshot, shelfId: string, copy: ShelfRecords): Snapshot {
+  const { library, documents } = removeShelf(snapshot, shelfId);
+  // The phone can hold an earlier copy with the same ids, and edits that were made to it since.
+  const changes = listChanges(copy).filter(
+    ({ recordType, record }) =>
+      record.updatedAt > (findRecord(library, recordType, record.id)?.updatedAt ?? ''),
+  );
+  return updateDocument(
+    { library: storeChanges(library, changes, true), documents },
+    selectedShelfIdDocument,
+    (selectedId) => (selectedId === shelfId ? (copy.shelf[0]?.id ?? null) : selectedId),
   );
 }
 
@@ -73,13 +81,15 @@ export function replaceShelfWithCopy(
   shelfId: string,
   createId: () => string,
 ): Snapshot {
-  const copy = copyShelfRecords(listShelfRecords(snapshot.library, shelfId), createId);
-  const { library, documents } = removeShelf(snapshot, shelfId);
-  return updateDocument(
-    { library: updateLibrary(library, copy), documents },
-    selectedShelfIdDocument,
-    (selectedId) => (selectedId === shelfId ? (copy.shelf[0]?.id ?? null) : selectedId),
-  );
+  const records = listShelfRecords(snapshot.library, shelfId);
+  return replaceShelf(snapshot, shelfId, copyShelfRecords(records, createId));
+}
+
+/** Replaces a restored shelf that the server has deleted. Each restore joins the same copy. */
+export function replaceDeletedShelf(snapshot: Snapshot, shelfId: string): Snapshot {
+  const { accountId } = getConnection(snapshot, shelfId);
+  const records = listShelfRecords(snapshot.library, shelfId);
+  return replaceShelf(snapshot, shelfId, deriveShelfCopy(records, accountId));
 }
 
 function connectListedShelf(

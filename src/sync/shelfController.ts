@@ -11,12 +11,13 @@ import {
   excludedShelfIdsDocument,
   getShelfRole,
 } from '@/state/sharingDocuments';
+import { removeShelf } from '@/state/shelfActions';
 import { readDocument, type Snapshot, updateDocument } from '@/storage/snapshot';
 
 import { listPendingChanges } from './localChanges';
 import { addShelfNotice, listLiveReadings, type NoticeDependencies } from './notices';
 import { listSyncedShelfIds, type SameChildCandidate } from './selectors';
-import { findConnection, removeShelf, replaceShelfWithCopy } from './shelfConnections';
+import { findConnection, replaceShelfWithCopy } from './shelfConnections';
 import type { SyncClient, SyncDependencies } from './syncClient';
 
 const DEPARTED_ERROR_CODES = ['member_removed', 'not_member', 'shelf_deleted'];

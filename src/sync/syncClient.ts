@@ -3,10 +3,11 @@ import { createStore } from 'zustand/vanilla';
 
 import { ApiError, hasErrorCode, NetworkError } from '@/api/errors';
 import { fetchShelves } from '@/api/sync';
+import { createTaskQueue } from '@/domain/createTaskQueue';
 import { accountDocument } from '@/state/sharingDocuments';
 import { readDocument } from '@/storage/snapshot';
 
-import { isCurrentVersion } from './localChanges';
+import { isCurrentVersion, MAX_PAGE_RECORD_COUNT } from './localChanges';
 import { createMemberNameRefresher } from './memberNames';
 import type { NoticeDependencies } from './notices';
 import { listUnsentChanges } from './rejections';
@@ -51,16 +52,11 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
   const { store, httpClient, getNow } = dependencies;
   const status = createStore<SyncStatus>(() => INITIAL_SYNC_STATUS);
   const memberNames = createMemberNameRefresher(store, httpClient);
-  let lastTask: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
+  const uploadLimit = { recordCount: MAX_PAGE_RECORD_COUNT };
   let queuedRun: Promise<SyncResult> | null = null;
   let abortController = new AbortController();
   let isSessionChecked = false;
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
-  }
 
   async function checkSessionOnce(): Promise<void> {
     if (!isSessionChecked) await removePartialSession(dependencies);
@@ -80,6 +76,7 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
           ...dependencies,
           status,
           signal,
+          uploadLimit,
           shelfId,
           summary: summaries.find((summary) => summary.shelfId === shelfId),
           onReceive: (changes) => memberNames.noteReceivedChanges(shelfId, changes),
@@ -89,6 +86,7 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
         shelfError ??= error;
       }
     }
+    uploadLimit.recordCount = MAX_PAGE_RECORD_COUNT;
     if (shelfError) throw shelfError;
     for (const shelfId of listSyncedShelfIds(store.getState())) {
       await memberNames.refreshIfStale(shelfId, signal);

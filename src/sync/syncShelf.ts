@@ -1,4 +1,5 @@
 import { ApiError } from '@/api/errors';
+import { removeShelf } from '@/state/shelfActions';
 import type { Snapshot } from '@/storage/snapshot';
 
 import { findChild, isCurrentVersion, listPendingChanges } from './localChanges';
@@ -6,8 +7,7 @@ import { addShelfNotice, listLiveReadings, type ShelfNoticeKind } from './notice
 import { isShelfOrChild } from './rejections';
 import {
   getConnection,
-  removeShelf,
-  replaceShelfWithCopy,
+  replaceDeletedShelf,
   resetShelf,
   updateConnection,
 } from './shelfConnections';
@@ -21,19 +21,20 @@ function removeWithNotice(snapshot: Snapshot, run: ShelfRun, kind: ShelfNoticeKi
 
 /** Returns the phone's data after the server refused access to the shelf with `code`. */
 function applyRefusal(snapshot: Snapshot, run: ShelfRun, code: string): Snapshot {
-  const { shelfId, createId } = run;
+  const { shelfId } = run;
   const child = findChild(snapshot.library, shelfId);
   if (!child || child.deleted) return removeShelf(snapshot, shelfId);
   if (code === 'member_removed') return removeWithNotice(snapshot, run, 'memberRemoved');
   if (code === 'not_member') {
     return updateConnection(snapshot, shelfId, { isMembershipMissing: true });
   }
-  if (getConnection(snapshot, shelfId).cursor !== null) {
+  const { cursor, role, isRestored } = getConnection(snapshot, shelfId);
+  if (cursor !== null || (role === 'supporter' && !isRestored)) {
     return removeWithNotice(snapshot, run, 'shelfDeleted');
   }
   // Without a cursor, the records come from a restore and the server may never have had them.
   const next = addShelfNotice(snapshot, run, { kind: 'keptAsCopy', shelfId, droppedReadings: [] });
-  return replaceShelfWithCopy(next, shelfId, createId);
+  return replaceDeletedShelf(next, shelfId);
 }
 
 /** Returns false if the server refused to create the shelf from these same records. */

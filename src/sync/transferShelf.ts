@@ -1,10 +1,12 @@
 import type { AxiosInstance } from 'axios';
 
+import { TimeoutError } from '@/api/errors';
 import { sendSyncRequest, type ShelfSummary } from '@/api/sync';
 import { type Library, updateLibrary } from '@/domain/library/library';
 import type { RecordChange } from '@/domain/recordChange';
 import { RECORD_TYPES } from '@/domain/records';
 import type { LibraryStore } from '@/state/libraryStore';
+import { removeShelf } from '@/state/shelfActions';
 import type { Snapshot } from '@/storage/snapshot';
 
 import { applyExchanges, type Exchange } from './applyExchanges';
@@ -19,7 +21,7 @@ import {
 } from './localChanges';
 import { addShelfNotice, listLiveReadings, type NoticeDependencies } from './notices';
 import { listUnsentChanges, updateRejections } from './rejections';
-import { findConnection, getConnection, removeShelf, updateConnection } from './shelfConnections';
+import { findConnection, getConnection, updateConnection } from './shelfConnections';
 import type { SyncStatusStore } from './syncStatus';
 
 /**
@@ -28,12 +30,16 @@ import type { SyncStatusStore } from './syncStatus';
  */
 const READING_COUNT_PER_BATCHED_PAGE = 4_000;
 
+const MIN_UPLOAD_RECORD_COUNT = 25;
+
 /** The sync of one shelf within a run. */
 export interface ShelfRun extends NoticeDependencies {
   store: LibraryStore;
   status: SyncStatusStore;
   httpClient: AxiosInstance;
   signal: AbortSignal;
+  /** The size of an upload page. It outlives a failed run, so that the retry can send less. */
+  uploadLimit: { recordCount: number };
   shelfId: string;
   /** Undefined if the server does not list the shelf for this account. */
   summary: ShelfSummary | undefined;
@@ -54,6 +60,23 @@ async function sendPage(
     status.setState({ download: { shelfId, fraction } });
   }
   return { sentChanges, response };
+}
+
+/** Sends the first page of `changes`. A timeout halves the pages that follow. */
+async function sendNextPage(
+  run: ShelfRun,
+  cursor: string | null,
+  changes: readonly LocalChange[],
+): Promise<Exchange> {
+  const page = takePage(changes, run.uploadLimit.recordCount);
+  try {
+    return await sendPage(run, cursor, page);
+  } catch (error) {
+    if (error instanceof TimeoutError && page.length > MIN_UPLOAD_RECORD_COUNT) {
+      run.uploadLimit.recordCount = Math.max(MIN_UPLOAD_RECORD_COUNT, Math.floor(page.length / 2));
+    }
+    throw error;
+  }
 }
 
 function listChangesToUpload({ store, status, shelfId, summary }: ShelfRun): LocalChange[] {
@@ -95,7 +118,7 @@ async function transferBatch(run: ShelfRun): Promise<Exchange['response']> {
   const exchanges: Exchange[] = [];
   try {
     for (;;) {
-      const exchange = await sendPage(run, cursor, takePage(unsentChanges));
+      const exchange = await sendNextPage(run, cursor, unsentChanges);
       exchanges.push(exchange);
       unsentChanges = unsentChanges.slice(exchange.sentChanges.length);
       cursor = exchange.response.cursor;

@@ -35,7 +35,9 @@ export function createBackupLibrary(file: BackupFile): Library {
   });
 }
 
-function collectRecords(listByType: (type: RecordType) => PendingRecord[]): LocalRecordLists {
+function collectRecords(
+  listByType: (type: RecordType) => readonly PendingRecord[],
+): LocalRecordLists {
   return Object.fromEntries(RECORD_TYPES.map((type) => [type, listByType(type)]));
 }
 
@@ -97,8 +99,12 @@ export function restoreLibrary(
       readOnlyShelfIds.has(shelfId),
     ),
   );
+  // A recovered book's placeholder can be on another shelf than the backup's version.
   const records = collectRecords((type) =>
-    shelves.flatMap<PendingRecord>((shelf) => shelf[type] ?? []),
+    shelves.reduce<readonly PendingRecord[]>(
+      (merged, shelf) => mergeVersions(merged, shelf[type] ?? []),
+      [],
+    ),
   );
   // No backup file holds an orphan, not even the one saved for undo, so orphans always stay.
   const reading = mergeVersions(listOrphanReadings(phoneLibrary), records.reading ?? []);

@@ -13,8 +13,8 @@ import type { BaseRecord, Instant, RecordType } from '../records';
 import { RuleError } from '../RuleError';
 
 /** An edit is always later than the version that it was made from, whatever the clock says. */
-export function getNextUpdatedAt(previous: BaseRecord | undefined, now: Date): Instant {
-  const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : now.getTime();
+export function getNextUpdatedAt(previous: BaseRecord, now: Date): Instant {
+  const earliestTime = Date.parse(previous.updatedAt) + 1;
   return new Date(Math.max(now.getTime(), earliestTime)).toISOString();
 }
 
@@ -37,7 +37,7 @@ function createRecordFinder(
   };
 }
 
-/** Stores `changes` as pending local edits. */
+/** Stores `changes` as pending local edits. A new record keeps its own `updatedAt`. */
 export function applyChanges(
   library: Library,
   changes: readonly RecordChange[],
@@ -46,7 +46,8 @@ export function applyChanges(
   const records: Partial<Record<RecordType, BaseRecord[]>> = {};
   const findPreviousRecord = createRecordFinder(library, changes.length);
   for (const { recordType, record } of changes) {
-    const updatedAt = getNextUpdatedAt(findPreviousRecord(recordType, record.id), now);
+    const previous = findPreviousRecord(recordType, record.id);
+    const updatedAt = previous ? getNextUpdatedAt(previous, now) : record.updatedAt;
     const localRecord = { ...record, updatedAt, pending: true };
     (records[recordType] ??= []).push(localRecord);
   }

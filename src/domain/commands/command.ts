@@ -16,7 +16,8 @@ export interface CommandContext {
 
 /**
  * Computes the records that one user action writes, or throws a `RuleError`. Text in `input` has
- * already passed its field schema. The store sets `updatedAt` and checks roles and record limits.
+ * already passed its field schema. The store sets an edited record's `updatedAt`, and checks roles
+ * and record limits.
  */
 export type Command<Input> = (context: CommandContext, input: Input) => RecordChange[];
 

@@ -4,9 +4,9 @@ import { subDays } from 'date-fns/subDays';
 
 import { parseCalendarDate, toCalendarDate } from '../calendarDate';
 import type { ImportDraft } from '../csv/importDraft';
-import { isUndoneImport, UNDONE_IMPORT_TIME } from '../csv/importedRecords';
 import type { ImportTime } from '../csv/importFile';
 import { planImport, type PlannedItem } from '../csv/planImport';
+import { discardBook, DISCARDED_RECORD_TIME,isDiscardedRecord } from '../discardedRecords';
 import { listGoals } from '../goals/goalProgress';
 import { findRecord } from '../library/library';
 import { listBooks } from '../library/queries';
@@ -26,6 +26,12 @@ export interface ImportInput {
 
 /** Noon keeps a date without a time on the same day in nearby time zones. */
 const DEFAULT_HOUR = 12;
+
+/**
+ * Another phone derives the same ids from the same file. With this `updatedAt`, its import ties
+ * with this one and loses to every edit. It is later than that of a recovery placeholder.
+ */
+const IMPORT_UPDATED_AT: Instant = '2000-01-01T00:00:00.000Z';
 
 function toInstant({ date, instant }: ImportTime, now: Date): Instant {
   const time = instant ?? setHours(parseCalendarDate(date), DEFAULT_HOUR);
@@ -48,7 +54,7 @@ export function importBooks(context: CommandContext, input: ImportInput): Record
   );
   if (plannedItems.length === 0) throw new RuleError('There’s nothing new to import.');
 
-  const baseFields = { updatedAt: now.toISOString(), deleted: false };
+  const baseFields = { updatedAt: IMPORT_UPDATED_AT, deleted: false };
   const latestBackdatedTime = getLatestBackdatedTime(context, shelfId);
   const firstOrder = getFirstManualOrder(library, shelfId) - plannedItems.length * MANUAL_ORDER_GAP;
   const tagsByKey = new Map(
@@ -77,7 +83,7 @@ export function importBooks(context: CommandContext, input: ImportInput): Record
       coverUrl: null,
       coverPhotoId: null,
       manualOrder: firstOrder + index * MANUAL_ORDER_GAP,
-      addedAt: item.addedAt ? toInstant(item.addedAt, now) : baseFields.updatedAt,
+      addedAt: item.addedAt ? toInstant(item.addedAt, now) : now.toISOString(),
       mergedIntoBookId: null,
     };
     return [{ recordType: 'book', record }];
@@ -114,21 +120,24 @@ export function undoImport(
   { library }: CommandContext,
   { previousLibrary, changes }: ExecutedCommand,
 ): RecordChange[] {
+  const undoneIds = new Set(changes.map(({ record }) => record.id));
   return changes.flatMap((change): RecordChange[] => {
     const { recordType, record } = change;
     if (recordType === 'reading') {
-      return [{ recordType, record: { ...record, deleted: true, readAt: UNDONE_IMPORT_TIME } }];
+      return [{ recordType, record: { ...record, deleted: true, readAt: DISCARDED_RECORD_TIME } }];
     }
     if (recordType === 'externalCount') {
-      return [{ recordType, record: { ...record, deleted: true, enteredAt: UNDONE_IMPORT_TIME } }];
+      return [
+        { recordType, record: { ...record, deleted: true, enteredAt: DISCARDED_RECORD_TIME } },
+      ];
     }
     const book = findRecord(library, 'book', record.id);
     if (!book) return [];
     const previous = findRecord(previousLibrary, 'book', book.id);
-    const fields =
-      previous && !isUndoneImport(previous)
-        ? { list: previous.list }
-        : { deleted: true, addedAt: UNDONE_IMPORT_TIME };
-    return [{ recordType: 'book', record: { ...book, ...fields } }];
+    const undoneBook =
+      previous && !isDiscardedRecord(previous)
+        ? { ...book, list: previous.list }
+        : discardBook(library, book, undoneIds);
+    return [{ recordType: 'book', record: undoneBook }];
   });
 }

@@ -1,7 +1,6 @@
-import { UNDONE_IMPORT_TIME } from '../csv/importedRecords';
+import { discardBook } from '../discardedRecords';
 import { findRecord, type Library } from '../library/library';
 import type { RecordChange } from '../recordChange';
-import type { RecordType } from '../records';
 import type { CommandContext } from './command';
 
 export interface ExecutedCommand {
@@ -18,25 +17,27 @@ function getPreviousFields(previous: object, next: object): object {
   );
 }
 
-/** The time keeps a book that the user never meant to add out of Recently Deleted. */
-function getRemovalFields(recordType: RecordType): object {
-  return recordType === 'book' ? { deleted: true, addedAt: UNDONE_IMPORT_TIME } : { deleted: true };
-}
-
 /**
  * Deletes the records that `commands` created and resets the fields that they changed. Edits to
- * other fields since then are kept. `commands` are in order of execution.
+ * other fields since then are kept, and so is a book that has gained readings.
+ * `commands` are in order of execution.
  */
 export function undoChanges(
   { library }: CommandContext,
   commands: readonly ExecutedCommand[],
 ): RecordChange[] {
+  const undoneIds = new Set(
+    commands.flatMap(({ changes }) => changes.map(({ record }) => record.id)),
+  );
   return [...commands].reverse().flatMap(({ previousLibrary, changes }) =>
-    changes.flatMap(({ recordType, record }) => {
+    changes.flatMap(({ recordType, record }): RecordChange[] => {
       const current = findRecord(library, recordType, record.id);
       if (!current) return [];
       const previous = findRecord(previousLibrary, recordType, record.id);
-      const fields = previous ? getPreviousFields(previous, record) : getRemovalFields(recordType);
+      if (!previous && 'addedAt' in current) {
+        return [{ recordType: 'book', record: discardBook(library, current, undoneIds) }];
+      }
+      const fields = previous ? getPreviousFields(previous, record) : { deleted: true };
       return [{ recordType, record: { ...current, ...fields } } as RecordChange];
     }),
   );

@@ -1,16 +1,6 @@
 import { sha1 } from '@noble/hashes/legacy.js';
 import { parse as parseUuid, stringify as stringifyUuid } from 'uuid';
 
-import type { Book, ExternalCount, Instant, Reading } from '../records';
-
-export type ImportedRecord = Book | Reading | ExternalCount;
-
-/**
- * The time that Undo gives to the records of an import. Unlike records that the user deleted,
- * these can be imported again. It is a field value so that it syncs to the family's phones.
- */
-export const UNDONE_IMPORT_TIME: Instant = '1970-01-01T00:00:00.000Z';
-
 const VERSION_DIGIT_INDEX = 14;
 
 /**
@@ -28,16 +18,11 @@ export function createIdDeriver(shelfId: string): (name: string) => string {
   };
 }
 
-/** Only an import creates version 5 ids. */
-export function isImportedRecord({ id }: ImportedRecord): boolean {
+/** Only imported records and their copies have version 5 ids. */
+export function isImportedRecord({ id }: { id: string }): boolean {
   return id[VERSION_DIGIT_INDEX] === '5';
 }
 
-export function getRecordTime(record: ImportedRecord): Instant {
-  if ('readAt' in record) return record.readAt;
-  return 'enteredAt' in record ? record.enteredAt : record.addedAt;
-}
-
-export function isUndoneImport(record: ImportedRecord): boolean {
-  return record.deleted && getRecordTime(record) === UNDONE_IMPORT_TIME;
+export function markIdAsImported(id: string): string {
+  return `${id.slice(0, VERSION_DIGIT_INDEX)}5${id.slice(VERSION_DIGIT_INDEX + 1)}`;
 }

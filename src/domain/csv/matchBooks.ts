@@ -1,8 +1,8 @@
+import { isDiscardedRecord } from '../discardedRecords';
 import { findFinalBookId } from '../library/mergeChain';
 import type { Book } from '../records';
 import { createBookKeyCache } from './bookKeys';
 import type { DraftItem } from './importDraft';
-import { isUndoneImport } from './importedRecords';
 import type { BookDetails } from './importFile';
 
 export interface BookMatch {
@@ -76,7 +76,7 @@ export function matchBooks(
     matchByKey(books, getAuthorlessKey, getTitleKey);
   }
 
-  const books = shelfBooks.filter((book) => !book.mergedIntoBookId && !isUndoneImport(book));
+  const books = shelfBooks.filter((book) => !book.mergedIntoBookId && !isDiscardedRecord(book));
   const liveBooks = books.filter((book) => !book.deleted);
   const deletedBooks = books.filter((book) => book.deleted);
   for (const candidates of [liveBooks, deletedBooks]) {

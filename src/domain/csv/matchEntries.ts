@@ -15,6 +15,7 @@ export interface EntryMatches {
 }
 
 const MINUTE_PRECISION_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
+const ANY_TIME_KEY = 'any';
 
 function getMinuteKey(instant: Instant): string {
   return instant.slice(0, MINUTE_PRECISION_LENGTH);
@@ -30,11 +31,13 @@ function listEntryKeys(entry: Entry, includesDate: boolean): string[] {
   const keys = [`${prefix} ${getMinuteKey(time)}`];
   // A deleted reading on the same day may be an unrelated tap that was undone.
   if (includesDate && !entry.deleted) keys.push(`${prefix} ${toCalendarDate(time)}`);
+  if ('readingCount' in entry && !entry.deleted) keys.push(`${prefix} ${ANY_TIME_KEY}`);
   return keys;
 }
 
 /**
  * Matches by id, and then by time: to the minute, or to the day if the row has no time of day.
+ * An undated count matches by its number, since a copy of the shelf has other ids.
  * Each of `bookEntries` accounts for one reading or count of `rows`.
  */
 export function matchEntries(
@@ -61,21 +64,25 @@ export function matchEntries(
     }
   }
 
-  function claimEntry(id: string, prefix: string | number, time: ImportTime | null): boolean {
+  function claimEntry(id: string, prefix: string | number, timeKey: string | null): boolean {
     if (shelfEntryIds.has(id)) return true;
-    const entries = (time && entriesByKey.get(`${prefix} ${getTimeKey(time)}`)) ?? [];
+    const entries = (timeKey === null ? null : entriesByKey.get(`${prefix} ${timeKey}`)) ?? [];
     for (let entry = entries.pop(); entry; entry = entries.pop()) {
       if (unmatchedEntries.delete(entry)) return true;
     }
     return false;
   }
 
-  const newRows = rows.map(({ row, readings, externalCountId: countId }) => ({
-    row,
-    readings: readings.filter(({ id, time }) => !claimEntry(id, 'reading', time)),
-    externalCountId:
-      countId && !claimEntry(countId, row.externalReadingCount, row.enteredAt) ? countId : null,
-  }));
+  const newRows = rows.map(({ row, readings, externalCountId: countId }) => {
+    const newReadings = readings.filter(
+      ({ id, time }) => !claimEntry(id, 'reading', getTimeKey(time)),
+    );
+    // A row with a new reading is a new row, whatever its count.
+    const undatedKey = newReadings.length === 0 ? ANY_TIME_KEY : null;
+    const timeKey = row.enteredAt ? getTimeKey(row.enteredAt) : undatedKey;
+    const isNewCount = countId && !claimEntry(countId, row.externalReadingCount, timeKey);
+    return { row, readings: newReadings, externalCountId: isNewCount ? countId : null };
+  });
   const unmatchedImportedCount = [...unmatchedEntries]
     .filter(isImportedRecord)
     .reduce((sum, entry) => sum + ('readAt' in entry ? 1 : entry.readingCount), 0);

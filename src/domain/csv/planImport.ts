@@ -1,13 +1,13 @@
 import { parseCalendarDate, toCalendarDate } from '../calendarDate';
 import { countVisibleRecords } from '../commands/applyChanges';
 import { requireChildShelf } from '../commands/command';
+import { isDiscardedRecord } from '../discardedRecords';
 import { formatNumber } from '../formatCount';
 import type { Library } from '../library/library';
 import { listShelfRecords } from '../library/shelfRecords';
 import { MAX_BOOK_COUNT, MAX_READING_COUNT } from '../limits';
 import type { Child } from '../records';
 import type { DraftItem, DraftRow, ImportDraft } from './importDraft';
-import { isUndoneImport } from './importedRecords';
 import { type ImportRow, type ImportTime, isReadingAppFormat, type RowIssue } from './importFile';
 import { type BookMatch, matchBooks } from './matchBooks';
 import { type Entry, matchEntries } from './matchEntries';
@@ -76,7 +76,7 @@ export function planImport(library: Library, draft: ImportDraft, now: Date): Imp
   const findTimeProblem = createTimeCheck(requireChildShelf(library, shelfId).child, now);
   const records = listShelfRecords(library, shelfId);
   const entries = [...records.reading, ...records.externalCount].filter(
-    (entry) => !isUndoneImport(entry),
+    (entry) => !isDiscardedRecord(entry),
   );
   const entryIds = new Set(entries.map(({ id }) => id));
   const entriesByParentId = groupEntries(entries, shelfId);

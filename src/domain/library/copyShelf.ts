@@ -1,3 +1,8 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { v4 as createUuid } from 'uuid';
+
+import { isImportedRecord, markIdAsImported } from '../csv/importedRecords';
 import type { BaseRecord } from '../records';
 import { findFinalBookId } from './mergeChain';
 import type { ShelfRecords } from './shelfRecords';
@@ -6,10 +11,13 @@ import type { ShelfRecords } from './shelfRecords';
  * Returns a shelf's records under new ids, all pending, so that the server sees a new shelf.
  * Merged books are left out, and an entry that still points at one follows the merge.
  */
-export function copyShelfRecords(records: ShelfRecords, createId: () => string): ShelfRecords {
+function copyWithIds(records: ShelfRecords, createCopyId: (id: string) => string): ShelfRecords {
   const newIds = new Map<string, string>();
   function getNewId(id: string): string {
-    const newId = newIds.get(id) ?? createId();
+    const knownId = newIds.get(id);
+    if (knownId !== undefined) return knownId;
+    // A later import deducts the readings of earlier imports, also on a copy.
+    const newId = isImportedRecord({ id }) ? markIdAsImported(createCopyId(id)) : createCopyId(id);
     newIds.set(id, newId);
     return newId;
   }
@@ -49,4 +57,13 @@ export function copyShelfRecords(records: ShelfRecords, createId: () => string):
       bookId: entry.bookId === null ? null : getNewId(getFinalBookId(entry.bookId)),
     })),
   };
+}
+
+export function copyShelfRecords(records: ShelfRecords, createId: () => string): ShelfRecords {
+  return copyWithIds(records, () => createId());
+}
+
+/** Gives the same ids each time for one `accountId`. Version 5 ids would mark them as imported. */
+export function deriveShelfCopy(records: ShelfRecords, accountId: string): ShelfRecords {
+  return copyWithIds(records, (id) => createUuid({ random: sha256(utf8ToBytes(accountId + id)) }));
 }

@@ -1,12 +1,16 @@
 import { getTitleAndAuthorKey } from '../bookMatching';
+import { isImportedRecord } from '../csv/importedRecords';
+import { getRecordTime } from '../discardedRecords';
 import { MAX_TAG_COUNT } from '../limits';
 import type { RecordChange } from '../recordChange';
-import type { Book } from '../records';
+import type { Book, ExternalCount, Reading } from '../records';
 import { normalizeTags } from '../tags';
 import { copyShelfRecords } from './copyShelf';
-import type { Library } from './library';
+import { findRecord, type Library } from './library';
 import { listBooks } from './queries';
 import { listShelfRecords } from './shelfRecords';
+
+const ANY_TIME_KEY = 'any';
 
 function addBookDetails(target: Book, source: Book): Book {
   return {
@@ -18,9 +22,53 @@ function addBookDetails(target: Book, source: Book): Book {
   };
 }
 
+/** Returns the `sourceEntries` that the target lacks. Each target entry accounts for one. */
+function omitDuplicateEntries<Entry extends Reading | ExternalCount>(
+  library: Library,
+  sourceEntries: readonly Entry[],
+  targetEntries: readonly Entry[],
+): Entry[] {
+  // By title, because several books with one title all match the same target book.
+  const bookKeys = new Map<string | null, string>();
+  function getEntryKey(entry: Entry, time: string): string {
+    const { bookId } = entry;
+    if (bookId !== null && !bookKeys.has(bookId)) {
+      const book = findRecord(library, 'book', bookId);
+      bookKeys.set(bookId, book?.deleted === false ? getTitleAndAuthorKey(book) : bookId);
+    }
+    return [bookKeys.get(bookId), 'readingCount' in entry ? entry.readingCount : '', time].join(
+      '\n',
+    );
+  }
+
+  const unclaimedCounts = new Map<string, number>();
+  for (const entry of targetEntries) {
+    // Each import of a file gives its counts another time.
+    const isTimeIgnored = 'readingCount' in entry && isImportedRecord(entry) && !entry.deleted;
+    const key = getEntryKey(entry, isTimeIgnored ? ANY_TIME_KEY : getRecordTime(entry));
+    unclaimedCounts.set(key, (unclaimedCounts.get(key) ?? 0) + 1);
+  }
+
+  function claimEntry(key: string): boolean {
+    const count = unclaimedCounts.get(key) ?? 0;
+    if (count > 0) unclaimedCounts.set(key, count - 1);
+    return count > 0;
+  }
+
+  // Live entries claim first, so that a deleted one cannot leave its live twin unmatched.
+  return [...sourceEntries]
+    .sort((first, second) => Number(first.deleted) - Number(second.deleted))
+    .filter(
+      (entry) =>
+        !claimEntry(getEntryKey(entry, getRecordTime(entry))) &&
+        !claimEntry(getEntryKey(entry, ANY_TIME_KEY)),
+    );
+}
+
 /**
  * Returns the changes that add the books, readings and external counts of one shelf to another,
- * under new ids. Books match by ISBN, else by title and author. The target keeps its own goals.
+ * under new ids. Books match by ISBN, else by title and author. An entry that both shelves hold is
+ * not added again. The target keeps its own goals.
  */
 export function joinShelves(
   library: Library,
@@ -49,19 +97,24 @@ export function joinShelves(
     return targetBookIds.get(bookId) ?? bookId;
   }
 
+  const target = listShelfRecords(library, targetShelfId);
+  const readings = source.reading.map((reading) => ({
+    ...reading,
+    bookId: getTargetBookId(reading.bookId),
+  }));
+  const externalCounts = source.externalCount.map((entry) => ({
+    ...entry,
+    shelfId: targetShelfId,
+    bookId: entry.bookId === null ? null : getTargetBookId(entry.bookId),
+  }));
   return [
     ...[...changedBooks.values()].map<RecordChange>((record) => ({ recordType: 'book', record })),
-    ...source.reading.map<RecordChange>((reading) => ({
+    ...omitDuplicateEntries(library, readings, target.reading).map<RecordChange>((record) => ({
       recordType: 'reading',
-      record: { ...reading, bookId: getTargetBookId(reading.bookId) },
+      record,
     })),
-    ...source.externalCount.map<RecordChange>((entry) => ({
-      recordType: 'externalCount',
-      record: {
-        ...entry,
-        shelfId: targetShelfId,
-        bookId: entry.bookId === null ? null : getTargetBookId(entry.bookId),
-      },
-    })),
+    ...omitDuplicateEntries(library, externalCounts, target.externalCount).map<RecordChange>(
+      (record) => ({ recordType: 'externalCount', record }),
+    ),
   ];
 }

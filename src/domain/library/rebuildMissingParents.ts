@@ -42,3 +42,46 @@ export function rebuildMissingParents(library: Library, createId: () => string):
     }));
   return updateLibrary(library, { child: children, shelf: shelves });
 }
+
+/**
+ * Adds a placeholder for each book that readings or external counts still reference. A reading
+ * does not name its shelf, so with several shelves its book goes on a new one, which
+ * `rebuildMissingParents` then adds.
+ */
+export function rebuildMissingBooks(library: Library, createId: () => string): Library {
+  const shelfIds = new Set([
+    ...listRecords(library, 'shelf').map(({ id }) => id),
+    ...listRecords(library, 'book').map(({ shelfId }) => shelfId),
+  ]);
+  const [onlyShelfId] = shelfIds.size === 1 ? shelfIds : [];
+  const fallbackShelfId = onlyShelfId ?? createId();
+
+  const shelfIdsByBookId = new Map<string, string>();
+  for (const { bookId, deleted } of listRecords(library, 'reading')) {
+    if (!deleted) shelfIdsByBookId.set(bookId, fallbackShelfId);
+  }
+  for (const { bookId, shelfId, deleted } of listRecords(library, 'externalCount')) {
+    if (!deleted && bookId !== null) shelfIdsByBookId.set(bookId, shelfId);
+  }
+
+  const books = [...shelfIdsByBookId]
+    .filter(([bookId]) => !findRecord(library, 'book', bookId))
+    .map<LocalRecord<'book'>>(([id, shelfId], index) => ({
+      ...PLACEHOLDER_FIELDS,
+      id,
+      shelfId,
+      list: 'read',
+      isbn: null,
+      title: `Recovered book ${index + 1}`,
+      author: null,
+      publisher: null,
+      coverUrl: null,
+      coverPhotoId: null,
+      tags: [],
+      note: null,
+      manualOrder: index,
+      addedAt: PLACEHOLDER_INSTANT,
+      mergedIntoBookId: null,
+    }));
+  return updateLibrary(library, { book: books });
+}

@@ -75,14 +75,17 @@ export function RestoreSheet({ source, onClose }: RestoreSheetProps): ReactEleme
         </ListGroup>
       )}
       {hasSharedShelves && (
-        <Banner message="On shared shelves, your family’s newer changes and deletions still apply. Changes you haven’t sent yet are kept." />
+        <Banner
+          message={`On shared shelves, your family’s newer changes and deletions still apply.${isReplacing ? '' : ' Changes you haven’t sent yet are kept.'}`}
+        />
       )}
       {phoneCounts && (
         <Text variant="secondary">
           {isMerging
             ? 'The backup is added to what’s on this phone.'
             : 'The backup replaces what’s on this phone.'}{' '}
-          You can undo this for {UNDO_RETENTION_DAYS} days.
+          You can undo this for {UNDO_RETENTION_DAYS} days
+          {hasSharedShelves ? ', except on shared shelves.' : '.'}
         </Text>
       )}
     </Sheet>

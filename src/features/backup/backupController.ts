@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createTaskQueue } from '@/domain/createTaskQueue';
 import { readDocument } from '@/storage/snapshot';
 
 import { type ConsentRouteName, driveStatusDocument, updateDriveStatus } from './backupDocuments';
 import { type BackupFailure, toBackupFailure } from './backupFailure';
 import { isAutomaticBackupDue } from './backupSchedule';
 import type { RestoreMode } from './backupSnapshot';
-import { createTaskQueue } from './createTaskQueue';
 import {
   type BackupOutcome,
   backUpToDrive,

@@ -7,6 +7,7 @@ import { findRecord, type Library } from '@/domain/library/library';
 import { findChildShelf, listChildShelves } from '@/domain/library/queries';
 import {
   accountDocument,
+  excludedShelfIdsDocument,
   type ShelfConnection,
   shelfConnectionsDocument,
 } from '@/state/sharingDocuments';
@@ -90,7 +91,8 @@ function restoreConnections(
   const phoneConnections = readDocument(snapshot, shelfConnectionsDocument);
   for (const [shelfId, connection] of Object.entries(phoneConnections)) {
     if (findRecord(backup.library, 'shelf', shelfId)) {
-      connections[shelfId] = { ...connection, cursor: null, isRestored: true };
+      const isRestored = keptShelfIds.has(shelfId) ? connection.isRestored : true;
+      connections[shelfId] = { ...connection, cursor: null, isRestored };
     } else if (keptShelfIds.has(shelfId)) {
       connections[shelfId] = connection;
     }
@@ -112,5 +114,16 @@ export function applyBackup(snapshot: Snapshot, backup: Backup, mode: RestoreMod
     keptShelfIds,
     readOnlyShelfIds,
   });
-  return updateDocument({ ...snapshot, library }, shelfConnectionsDocument, () => connections);
+  // A child who was never shared is uploaded only by the user's choice.
+  const addedUnsharedIds = listChildShelves(library)
+    .map(({ shelf }) => shelf.id)
+    .filter((shelfId) => !connections[shelfId] && !findChildShelf(snapshot.library, shelfId));
+  const next = updateDocument(
+    { ...snapshot, library },
+    shelfConnectionsDocument,
+    () => connections,
+  );
+  return updateDocument(next, excludedShelfIdsDocument, (shelfIds) => [
+    ...new Set([...shelfIds, ...addedUnsharedIds]),
+  ]);
 }

@@ -7,6 +7,7 @@ import {
   createDriveStatus,
   driveStatusDocument,
 } from './backupDocuments';
+import { listMissingPhotoIds } from './drivePhotos';
 
 const CALLBACK_URL_PATTERN = /^oncemore:\/\/backup\/callback\?(code|error)=([\w-]+)/;
 
@@ -34,18 +35,21 @@ function createConsentError(error: string): BackupStoreError {
 }
 
 export async function finishConsent(
-  { store, services }: AppDependencies,
+  { store, services, photoStore }: AppDependencies,
   result: ConsentResult,
 ): Promise<void> {
   await store.writeDocument(consentRouteDocument, () => null);
   if ('error' in result) throw createConsentError(result.error);
 
   const { emailAddress } = await services.backupStore.finishConnection(result.code);
+  // Records that were restored from a file have no photos yet.
+  const hasPendingPhotoDownloads =
+    listMissingPhotoIds(photoStore, store.getState().library).length > 0;
   // Automatic backup resumes only on the same Google account.
   await store.writeDocument(driveStatusDocument, (status) =>
     emailAddress !== null && status?.emailAddress === emailAddress
-      ? { ...status, lastFailure: null }
-      : createDriveStatus(emailAddress),
+      ? { ...status, lastFailure: null, hasPendingPhotoDownloads }
+      : { ...createDriveStatus(emailAddress), hasPendingPhotoDownloads },
   );
 }
 

@@ -2,6 +2,7 @@ import { listPhotoIds } from '@/domain/backup/backupRules';
 import type { Library } from '@/domain/library/library';
 import type { ProgressListener } from '@/services/BackupStore';
 import type { AppDependencies } from '@/state/AppContext';
+import type { PhotoStore } from '@/state/photoStore';
 
 const CONCURRENT_TRANSFER_COUNT = 4;
 
@@ -44,6 +45,10 @@ export async function uploadPhotos(
   return missingPhotoIds !== null && transferPhotos(missingPhotoIds, uploadPhoto, onProgress);
 }
 
+export function listMissingPhotoIds(photoStore: PhotoStore, library: Library): string[] {
+  return listPhotoIds(library).filter((photoId) => !photoStore.hasPhoto(photoId));
+}
+
 /** Downloads the photos of `library` that the phone lacks. Resolves to whether none failed. */
 export function downloadPhotos(
   { services: { backupStore }, photoStore }: AppDependencies,
@@ -55,6 +60,5 @@ export function downloadPhotos(
     if (bytes) await photoStore.savePhoto(photoId, bytes);
   }
 
-  const missingPhotoIds = listPhotoIds(library).filter((photoId) => !photoStore.hasPhoto(photoId));
-  return transferPhotos(missingPhotoIds, downloadPhoto, onProgress);
+  return transferPhotos(listMissingPhotoIds(photoStore, library), downloadPhoto, onProgress);
 }

@@ -8,7 +8,7 @@ import { useApp } from '@/state/AppContext';
 
 import type { UndoPoint } from './backupDocuments';
 import { useBackupController } from './BackupProvider';
-import type { RestoreMode } from './backupSnapshot';
+import { listSyncedShelfIds, type RestoreMode } from './backupSnapshot';
 import { formatBooksAndReadings } from './formatCounts';
 import type { RestoreOutcome, RestoreSource } from './restoreBackup';
 import { loadUndoPoint } from './restoreSources';
@@ -22,15 +22,21 @@ interface RestoreRequest {
 export function useRestore(
   onRestored: () => void,
 ): UseMutationResult<RestoreOutcome, Error, RestoreRequest> {
-  const { services } = useApp();
+  const { services, store } = useApp();
   const controller = useBackupController();
   const navigation = useRootNavigation();
   const { showToast } = useToast();
 
   async function undoRestore(undoPoint: UndoPoint): Promise<void> {
     try {
-      await controller.restore(await loadUndoPoint(services, undoPoint), 'replace');
-      showToast({ message: 'Restore undone' });
+      const source = await loadUndoPoint(services, undoPoint);
+      const keepsSharedShelves = listSyncedShelfIds(store.getState(), source.backup).length > 0;
+      await controller.restore(source, 'replace');
+      showToast({
+        message: keepsSharedShelves
+          ? 'Undone, except on shared shelves. They stay on this phone.'
+          : 'Restore undone',
+      });
     } catch {
       showToast({ tone: 'danger', message: 'Couldn’t undo. Try again in Settings, under Backup.' });
     }

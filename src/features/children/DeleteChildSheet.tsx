@@ -8,8 +8,8 @@ import { isSameName } from '@/domain/commands/childCommands';
 import { formatCount } from '@/domain/formatCount';
 import { type ChildShelf, listBooks } from '@/domain/library/queries';
 import { getShelfTotal } from '@/domain/totals';
-import { useDocument, useLibrary } from '@/state/hooks';
-import { shelfConnectionsDocument } from '@/state/sharingDocuments';
+import { useDocument, useLibrary, useLibraryState } from '@/state/hooks';
+import { isShelfSynced, shelfConnectionsDocument } from '@/state/sharingDocuments';
 
 interface DeleteChildSheetProps extends ChildShelf {
   onDelete: () => void;
@@ -28,6 +28,8 @@ export function DeleteChildSheet({
     formatCount(getShelfTotal(library, shelf.id), 'reading'),
   );
   const isShared = shelf.id in useDocument(shelfConnectionsDocument);
+  const isSynced = useLibraryState((state) => isShelfSynced(state, shelf.id));
+  const isLocalRemoval = isShared && !isSynced;
 
   return (
     <Sheet
@@ -35,7 +37,7 @@ export function DeleteChildSheet({
       onClose={onClose}
       footer={
         <Button
-          label="Delete forever"
+          label={isLocalRemoval ? 'Remove from this phone' : 'Delete forever'}
           variant="danger"
           isDisabled={!isSameName(typedName, child.name)}
           onPress={onDelete}
@@ -43,8 +45,9 @@ export function DeleteChildSheet({
       }
     >
       <Text>
-        This erases {books} and {readings}
-        {isShared ? ', for everyone who shares the shelf' : ''}. It can’t be undone.
+        {isLocalRemoval
+          ? `This phone isn’t signed in to the shelf, so ${books} and ${readings} are only removed from here. The family keeps everything except changes you haven’t sent.`
+          : `This erases ${books} and ${readings}${isShared ? ', for everyone who shares the shelf' : ''}. It can’t be undone.`}
       </Text>
       <TextField
         label="Type the name to confirm"

@@ -8,7 +8,8 @@ const MINUTE_MS = 60_000;
 const CODE_MESSAGES: Partial<Record<string, string>> = {
   invite_unknown: 'We can’t find this invite. Check the code, or ask for a new one.',
   invite_expired: 'This invite has expired. Invites last 7 days, so ask for a new one.',
-  invite_used: 'This invite has already been used. Each works once, so ask for a new one.',
+  invite_used:
+    'This invite has already been used. Each works once, so ask for a new one. If your last try lost its connection, also ask them to remove the extra person it added.',
   recovery_code_unknown:
     'No account has this recovery code. Check it, and use the newest one if it was replaced.',
 };

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getPhotoLocation } from '@/storage/photoFiles';
 
 import { FAKE_CONSENT_URL } from '../../fakes/createFakeBackupStore';
 import { buildHistory } from '../../fixtures/backups';
@@ -11,6 +13,9 @@ import {
   deliverLink,
   findAlert,
   launchOnBackupScreen,
+  PHOTO_BYTES,
+  PHOTO_ID,
+  PHOTO_RECORDS,
 } from './backupActions';
 
 async function openConsentPage(phone = createPhone(oneChild)) {
@@ -32,6 +37,17 @@ test('after connecting, the screen shows the time of the last backup', async () 
   await deliverLink(phone, CONSENT_LINK);
 
   expect(await screen.findByText('Yesterday, 7:30 pm')).toBeOnTheScreen();
+});
+
+test('connecting downloads the photos that the phone lacks', async () => {
+  const phone = await openConsentPage(createPhone(PHOTO_RECORDS));
+  phone.backupStore.drive.photos.set(PHOTO_ID, PHOTO_BYTES);
+
+  await deliverLink(phone, CONSENT_LINK);
+
+  await waitFor(async () =>
+    expect(await phone.fileStore.readBytes(getPhotoLocation(PHOTO_ID))).toEqual(PHOTO_BYTES),
+  );
 });
 
 test('connecting finishes when the app was ended while the browser was open', async () => {

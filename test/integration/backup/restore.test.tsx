@@ -106,6 +106,22 @@ test('the confirmation on a shared shelf says that the family’s changes still 
   expect(screen.getByText(/family’s newer changes and deletions still apply/)).toBeOnTheScreen();
 });
 
+test('the confirmation on a shared shelf says that undo leaves it out', async () => {
+  await confirmFile(createPhone(oneChild, buildMemberDocuments('partner')), buildHistory(2));
+
+  expect(screen.getByText(/undo this for 30 days, except on shared shelves/)).toBeOnTheScreen();
+});
+
+test('undo says that a shared shelf stays', async () => {
+  await confirmFile(createPhone(oneChild, buildMemberDocuments('partner')), buildHistory(2));
+  await pressButton('Restore records');
+  await findShelfCaption(2);
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText(/^Undone, except on shared shelves/)).toBeOnTheScreen();
+});
+
 describe('when the phone has records that the backup lacks', () => {
   function confirmSmallerBackup() {
     return confirmFile(createPhone(buildHistory(5)), buildHistory(2));

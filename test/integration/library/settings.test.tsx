@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildReading } from '../../../dev/sampleData/recordBuilders';
-import { moonBook, oneChild, twoChildren } from '../../fixtures/family';
+import { buildMemberDocuments, moonBook, oneChild, twoChildren } from '../../fixtures/family';
 import { fillField, openTab, pressButton, pressControl, renderApp, restartApp } from '../renderApp';
 
 async function openSetting(name, records = oneChild) {
@@ -83,6 +83,15 @@ describe('children', () => {
     await fileStore.writeText(location, 'The books we read with Ren');
     await deleteChild('Ren', 'Ren');
     await waitFor(async () => expect(await fileStore.hasFile(location)).toBe(false));
+  });
+
+  test('a shared child is only removed from a phone that is signed out', async () => {
+    await renderApp(oneChild, buildMemberDocuments('owner'));
+    await openTab('Settings');
+    await pressButton(/^Children/);
+    await pressButton('Edit Hana');
+    await pressButton('Delete Hana’s shelf');
+    expect(await screen.findByText(/only removed from here/)).toBeOnTheScreen();
   });
 
   test('deleting the last child returns to first launch', async () => {

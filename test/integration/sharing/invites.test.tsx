@@ -137,7 +137,7 @@ describe('accepting an invite', () => {
 
   test.each([
     ['an expired', { expiresAt: '2026-06-01T12:00:00.000Z' }, /^This invite has expired/],
-    ['a used', { isUsed: true }, /^This invite has already been used/],
+    ['a used', { isUsed: true }, /^This invite has already been used.*remove the extra person/],
   ])('explains %s code', async (_, fields, message) => {
     await launchApp(family.createConnectedPhone());
     await submitInviteCode(family.addInvite(fields));

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { findRecord, listRecords } from '@/domain/library/library';
 import { listChildShelves } from '@/domain/library/queries';
+import { rebuildMissingBooks, rebuildMissingParents } from '@/domain/library/rebuildMissingParents';
 import type { Role } from '@/domain/records';
 import { applyBackup, readBackup } from '@/features/backup/backupSnapshot';
 import { getShelfRole, shelfConnectionsDocument } from '@/state/sharingDocuments';
@@ -9,7 +10,15 @@ import { EMPTY_SNAPSHOT, readDocument, type Snapshot } from '@/storage/snapshot'
 
 import { buildReading, buildSnapshot } from '../../../dev/sampleData/recordBuilders';
 import { buildBackupText } from '../../fixtures/backups';
-import { hana, hanaShelf, moonBook, oneChild, ren, renShelf } from '../../fixtures/family';
+import {
+  hana,
+  hanaShelf,
+  moonBook,
+  oneChild,
+  ren,
+  renShelf,
+  twoChildren,
+} from '../../fixtures/family';
 
 const ACCOUNT_ID = '11111111-1111-4111-8111-111111111111';
 const LATER_INSTANT = '2026-06-15T12:00:00.000Z';
@@ -132,4 +141,16 @@ test('a reading whose book was unreadable returns with the book', () => {
   const { library } = applyBackup(phone, backup, 'replace');
 
   expect(library.readingsByBookId.get(moonBook.id)).toContainEqual(unsentReading);
+});
+
+test('merging replaces a recovered book’s placeholder on another shelf', () => {
+  const { library: readable, documents } = buildSnapshot({
+    ...twoChildren,
+    reading: [unsentReading],
+  });
+  const recovered = rebuildMissingParents(rebuildMissingBooks(readable, randomUUID), randomUUID);
+
+  const { library } = applyBackup({ library: recovered, documents }, backup, 'merge');
+
+  expect(listRecords(library, 'book')).toMatchObject([{ title: moonBook.title }]);
 });

@@ -1,14 +1,18 @@
+import { randomUUID } from 'node:crypto';
+
 import { v5 as createNameBasedUuid } from 'uuid';
 
 import { toCalendarDate } from '@/domain/calendarDate';
-import { deleteBook } from '@/domain/commands/bookCommands';
+import { deleteBook, editBook } from '@/domain/commands/bookCommands';
 import { importBooks, undoImport } from '@/domain/commands/importCommands';
-import { deleteReading, editReading } from '@/domain/commands/readingCommands';
+import { deleteReading, editReading, logReading } from '@/domain/commands/readingCommands';
 import { createImportDraft } from '@/domain/csv/importDraft';
 import { createIdDeriver } from '@/domain/csv/importedRecords';
 import { listRecentlyDeletedBooks } from '@/domain/deletedBooks';
 import { getGoalProgress } from '@/domain/goals/goalProgress';
+import { copyShelfRecords } from '@/domain/library/copyShelf';
 import { listBooks, listReadings } from '@/domain/library/queries';
+import { listShelfRecords } from '@/domain/library/shelfRecords';
 import { MAX_BOOK_COUNT } from '@/domain/limits';
 import { getBookTotal, getShelfTotal } from '@/domain/totals';
 
@@ -186,6 +190,24 @@ describe('importing again', () => {
     expect(listIds(secondPhone.result)).toEqual(listIds(firstPhone.result));
   });
 
+  test('on a second phone is older than an edit on the first', async () => {
+    const firstPhone = await createPhoneWithImport('Title\nFox');
+    const bookId = findBook(firstPhone, 'Fox').id;
+    await firstPhone.store.execute(editBook, { bookId, fields: { note: 'From Grandma' } });
+    const secondPhone = await createTestStore(oneChild);
+    secondPhone.clock.now = new Date(2026, 5, 16);
+    await importText(secondPhone, 'Title\nFox');
+    expect(Date.parse(findBook(secondPhone, 'Fox').updatedAt)).toBeLessThan(
+      Date.parse(findBook(firstPhone, 'Fox').updatedAt),
+    );
+  });
+
+  test('adds the count of a row with a new date and the same number', async () => {
+    const phone = await createPhoneWithImport('Title,Date,Count\nFox,2026-01-05,3');
+    await importText(phone, 'Title,Date,Count\nFox,2026-02-05,3');
+    expect(getShelfTotal(phone.getLibrary(), hanaShelf.id)).toBe(6);
+  });
+
   test('derives other ids for a sibling', async () => {
     const phone = await createPhoneWithImport(SPREADSHEET, twoChildren);
     const ids = [phone.result, await importText(phone, SPREADSHEET, renShelf.id)].flatMap(listIds);
@@ -221,7 +243,38 @@ describe('importing again', () => {
   });
 });
 
+describe('importing into a copy of the shelf', () => {
+  async function createPhoneWithCopy(text: string) {
+    const { getLibrary } = await createPhoneWithImport(text);
+    const copy = copyShelfRecords(listShelfRecords(getLibrary(), hanaShelf.id), randomUUID);
+    return { phone: await createTestStore(copy), shelfId: copy.shelf[0].id };
+  }
+
+  test.each(['spreadsheet.csv', 'goodreads.csv', 'storyGraph.csv', 'openreads.csv'])(
+    'adds nothing for %s',
+    async (name) => {
+      const { phone, shelfId } = await createPhoneWithCopy(readFixture(name));
+      expect(planText(phone, readFixture(name), shelfId).plannedItems).toEqual([]);
+    },
+  );
+
+  test('reaches the count of a newer Goodreads export', async () => {
+    const { phone, shelfId } = await createPhoneWithCopy(
+      `${GOODREADS_HEADER}\nFox,T. Okada,2026/01/05,3,read`,
+    );
+    await importText(phone, `${GOODREADS_HEADER}\nFox,T. Okada,2026/03/01,5,read`, shelfId);
+    expect(getShelfTotal(phone.getLibrary(), shelfId)).toBe(5);
+  });
+});
+
 describe('undo', () => {
+  test('keeps a book with the reading that it gained since', async () => {
+    const phone = await createPhoneWithImport('Title,Count\nFox,40');
+    await phone.store.execute(logReading, { bookId: findBook(phone, 'Fox').id });
+    await phone.store.execute(undoImport, phone.result);
+    expect(getShelfTotal(phone.getLibrary(), hanaShelf.id)).toBe(1);
+  });
+
   test('returns the shelf to its earlier books and total', async () => {
     const records = { ...oneChild, book: [{ ...moonBook, list: 'want' }] };
     const { store, result, getLibrary } = await createPhoneWithImport(SPREADSHEET, records);

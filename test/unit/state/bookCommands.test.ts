@@ -3,8 +3,11 @@ import { addDays } from 'date-fns/addDays';
 import { sortBooks } from '@/domain/bookSort';
 import { addBook, editBook, restoreBook } from '@/domain/commands/bookCommands';
 import { moveBookInOrder } from '@/domain/commands/orderCommands';
+import { logReading } from '@/domain/commands/readingCommands';
 import { removeTag, renameTag } from '@/domain/commands/tagCommands';
+import { undoChanges } from '@/domain/commands/undoChanges';
 import { listRecentlyDeletedBooks } from '@/domain/deletedBooks';
+import { DISCARDED_RECORD_TIME } from '@/domain/discardedRecords';
 import { listBooks } from '@/domain/library/queries';
 import { getBookTotal } from '@/domain/totals';
 
@@ -150,5 +153,23 @@ describe('tags', () => {
     const { store, getLibrary } = await createStoreWithBooks([taggedBook]);
     await store.execute(removeTag, { shelfIds, tag: 'bedtime' });
     expect(listBooks(getLibrary(), shelfId)[0].tags).toEqual(['Night']);
+  });
+});
+
+describe('undoing an added book', () => {
+  test('keeps it if it has gained a reading', async () => {
+    const { store, getLibrary } = await createStoreWithBooks([]);
+    const result = await store.execute(addBook, buildAddInput({ title: 'Fox' }));
+    await store.execute(logReading, { bookId: result.changes[0].record.id });
+    await store.execute(undoChanges, [result]);
+    expect(listBooks(getLibrary(), shelfId)).toHaveLength(1);
+  });
+
+  test('leaves it restorable if it has a reading from another phone', () => {
+    const book = [{ ...moonBook, deleted: true, addedAt: DISCARDED_RECORD_TIME }];
+    const reading = [buildReading({ bookId: moonBook.id })];
+    const { library } = buildSnapshot({ ...twoChildren, book, reading });
+    const deletionDate = new Date(moonBook.updatedAt);
+    expect(listRecentlyDeletedBooks(library, shelfId, deletionDate)).toHaveLength(1);
   });
 });

@@ -5,7 +5,14 @@ import { findRecord } from '@/domain/library/library';
 import { addAndSelectChild, changeSortMode, deleteChild, getSortMode } from '@/state/shelfActions';
 
 import { buildChild, buildReading, buildShelf } from '../../../dev/sampleData/recordBuilders';
-import { buildMemberDocuments, hana, hanaShelf, moonBook, oneChild } from '../../fixtures/family';
+import {
+  buildMemberDocuments,
+  buildSignedInDocuments,
+  hana,
+  hanaShelf,
+  moonBook,
+  oneChild,
+} from '../../fixtures/family';
 import { createTestStore } from '../createTestStore';
 
 const bookId = moonBook.id;
@@ -45,7 +52,7 @@ test('a supporter sorts without writing to the shelf', async () => {
 });
 
 test('a partner cannot delete the child', async () => {
-  const { store } = await createTestStore(records, buildMemberDocuments('partner'));
+  const { store } = await createTestStore(records, buildSignedInDocuments('partner'));
   await expect(deleteChild(store, shelfId)).rejects.toThrow('Only the owner');
 });
 
@@ -56,7 +63,7 @@ test('deleting a child who never synced erases the records from storage', async 
 });
 
 test('deleting a synced child leaves a pending deletion', async () => {
-  const { store, getLibrary } = await createTestStore(records, buildMemberDocuments('owner'));
+  const { store, getLibrary } = await createTestStore(records, buildSignedInDocuments('owner'));
   await deleteChild(store, shelfId);
   expect(findRecord(getLibrary(), 'child', hana.id)).toMatchObject({
     deleted: true,

@@ -7,7 +7,13 @@ import { exportRawData } from '@/storage/recovery';
 
 import { buildReading, buildStorageEntries } from '../../../dev/sampleData/recordBuilders';
 import { createFakeStorage } from '../../fakes/createFakeStorage';
-import { buildMemberDocuments, hanaShelf, moonBook, oneChild } from '../../fixtures/family';
+import {
+  buildMemberDocuments,
+  hanaShelf,
+  moonBook,
+  oneChild,
+  twoChildren,
+} from '../../fixtures/family';
 import storageVersion1 from '../../fixtures/storageVersion1.json';
 import { loadStoredSnapshot } from '../createTestStore';
 
@@ -91,4 +97,25 @@ test.each(['reading/bb', 'child/', 'shelf/', 'layoutVersion'])(
 test('recovery resets the cursors, so that sync downloads the lost records', async () => {
   const { documents } = await loadStoredSnapshot(await recoverEntries({ 'reading/bb': '[' }));
   expect(documents.shelfConnections[hanaShelf.id].cursor).toBeNull();
+});
+
+describe('recovery from a corrupt book value', () => {
+  const bookKey = `book/${moonBook.id.slice(0, 2)}`;
+
+  test.each([
+    ['one child', oneChild, 1],
+    ['two children', twoChildren, 3],
+  ])('shows the book’s readings on an unshared phone with %s', async (_, records, childCount) => {
+    const storage = await recoverEntries({
+      ...buildStorageEntries(records, { shelfConnections: {} }),
+      [bookKey]: '[{"id',
+    });
+    const { library } = await loadStoredSnapshot(storage);
+    expect(countVisibleRecords(library)).toEqual({ childCount, bookCount: 1, readingCount: 1 });
+  });
+
+  test('leaves the book of a shared shelf to sync', async () => {
+    const { library } = await loadStoredSnapshot(await recoverEntries({ [bookKey]: '[{"id' }));
+    expect(countVisibleRecords(library).bookCount).toBe(0);
+  });
 });

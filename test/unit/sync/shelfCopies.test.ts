@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { applyChanges } from '@/domain/commands/applyChanges';
+import { markIdAsImported } from '@/domain/csv/importedRecords';
 import { copyShelfRecords } from '@/domain/library/copyShelf';
 import { joinShelves } from '@/domain/library/joinShelves';
 import { type LocalRecordLists, updateLibrary } from '@/domain/library/library';
 import { listBooks, listExternalCounts, listReadings } from '@/domain/library/queries';
 import { listShelfRecords } from '@/domain/library/shelfRecords';
+import { getShelfTotal } from '@/domain/totals';
 
 import {
   buildBook,
@@ -118,5 +120,42 @@ describe('joinShelves', () => {
 
     expect(listExternalCounts(library, targetShelfId)).toMatchObject([{ readingCount: 40 }]);
     expect(listExternalCounts(library, targetBookId)).toMatchObject([{ readingCount: 3 }]);
+  });
+});
+
+describe('joining a shelf with a copy of it', () => {
+  const SOURCE_TOTAL = 44;
+  const copy = copyShelfRecords(listShelfRecords(sourceLibrary, shelfId), randomUUID);
+  const targetShelfId = copy.shelf[0].id;
+
+  function getTotalAfterJoin(records: LocalRecordLists = {}): number {
+    const before = updateLibrary(updateLibrary(sourceLibrary, copy), records);
+    const changes = joinShelves(before, { sourceShelfId: shelfId, targetShelfId }, randomUUID);
+    return getShelfTotal(applyChanges(before, changes, new Date()), targetShelfId);
+  }
+
+  test('adds nothing', () => {
+    expect(getTotalAfterJoin()).toBe(SOURCE_TOTAL);
+  });
+
+  test('adds a second reading at the same instant', () => {
+    const secondReading = { ...reading, id: randomUUID() };
+
+    expect(getTotalAfterJoin({ reading: [secondReading] })).toBe(SOURCE_TOTAL + 1);
+  });
+
+  test('does not bring back a reading that the target deleted', () => {
+    const deletedReading = { ...copy.reading[0], deleted: true };
+
+    expect(getTotalAfterJoin({ reading: [deletedReading] })).toBe(SOURCE_TOTAL - 1);
+  });
+
+  test('matches a count that the two shelves imported on different days', () => {
+    const externalCount = [
+      buildExternalCount({ shelfId, readingCount: 7, enteredAt: '2026-03-01T12:00:00.000Z' }),
+      buildExternalCount({ shelfId: targetShelfId, readingCount: 7 }),
+    ].map((entry) => ({ ...entry, id: markIdAsImported(entry.id) }));
+
+    expect(getTotalAfterJoin({ externalCount })).toBe(SOURCE_TOTAL + 7);
   });
 });

@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { MAX_COMMENT_LENGTH } from '@/domain/limits';
 import { dismissNotice } from '@/sync/notices';
 import { countWaitingChanges } from '@/sync/selectors';
@@ -96,4 +98,21 @@ describe('notices', () => {
       },
     ]);
   });
+});
+
+test('an upload that times out is retried in smaller pages', async () => {
+  await owner.writeRecords({
+    reading: Array.from({ length: 200 }, () => buildReading({ bookId })),
+  });
+  owner.interceptor = async (request, forward) => {
+    if (request.url !== '/sync' || JSON.parse(request.data).changes.length <= 100) {
+      return forward(request);
+    }
+    throw new AxiosError('timeout of 10000ms exceeded', AxiosError.ECONNABORTED, request);
+  };
+
+  await owner.sync.syncNow();
+  await owner.sync.syncNow();
+
+  expect(countWaitingChanges(owner.snapshot)).toBe(0);
 });

@@ -1,3 +1,6 @@
+import { constants } from 'node:zlib';
+
+import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
@@ -13,6 +16,8 @@ export function createApp(dependencies: Dependencies, routes: Route[] = apiRoute
   app.set('etag', false);
   app.use(createRequestLog(dependencies.logger));
   app.use(helmet());
+  // A page of records must arrive within the phone's timeout on a slow connection too.
+  app.use('/sync', compression({ level: constants.Z_BEST_SPEED }));
   for (const route of routes) {
     app[route.contract.method](route.contract.path, (request, response) =>
       route.handleRequest(dependencies, request, response),

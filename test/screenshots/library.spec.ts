@@ -31,7 +31,7 @@ test('shelf', async ({ openPhone }) => {
   await pressButton(page, 'Show as list');
   await pressButton(page, `Log a reading of ${MOON}`);
   await captureScreen(page, 'library/shelf-list-toast');
-  await pressButton(page, 'Undo');
+  await launchApp(page);
   await page.getByRole('searchbox').fill('zebra');
   await captureScreen(page, 'library/shelf-no-matches');
   await pressButton(page, 'Show all books');

@@ -24,8 +24,10 @@ const OTHER_BARCODE_HINT =
   'That’s a price barcode. Look for one that starts with 978, also inside the cover.';
 
 interface BarcodePanelProps {
-  /** Leaves room for a result. On a short window the camera is hidden meanwhile. */
+  /** Leaves room for a lookup's outcome below the camera. */
   isCompact: boolean;
+  /** On a short window, the found book replaces the camera. */
+  hasFoundBook: boolean;
   isPaused: boolean;
   onIsbn: (isbn: string) => void;
   onSearchByKeyword: () => void;
@@ -33,6 +35,7 @@ interface BarcodePanelProps {
 
 export function BarcodePanel({
   isCompact,
+  hasFoundBook,
   isPaused,
   onIsbn,
   onSearchByKeyword,
@@ -49,7 +52,8 @@ export function BarcodePanel({
   const [hasFailed, setHasFailed] = useState(false);
   const keywordAction = { label: 'Search by keyword', icon: Search, onPress: onSearchByKeyword };
 
-  if (isCompact && (isShortWindow || permission === 'denied' || hasFailed)) return null;
+  if (hasFoundBook && isShortWindow) return null;
+  if (isCompact && (permission === 'denied' || hasFailed)) return null;
   if (permission === 'denied') {
     return (
       <EmptyState

@@ -27,7 +27,7 @@ export function useSaveNewBook(): NewBookSaver {
     const { list, tags, siblingShelfIds } = book;
     const logsReading = mode === 'logReading';
     const input = { shelfId: shelf.id, siblingShelfIds, list, fields: book };
-    await store.execute(logsReading ? addBookAndLogReading : addBook, input);
+    await store.executeCommand(logsReading ? addBookAndLogReading : addBook, input);
     const shelfIds = [shelf.id, ...siblingShelfIds];
     if (await store.writeDocument(addBookPreferencesDocument, () => ({ list, tags, shelfIds }))) {
       services.haptics.playTick();

@@ -98,6 +98,7 @@ function AddBookForm({ route, navigation }: ScreenProps<'AddBook'>): ReactElemen
         {method === 'barcode' && (
           <BarcodePanel
             isCompact={selection !== null}
+            hasFoundBook={foundBook !== null}
             isPaused={isEditingBook}
             onIsbn={selectIsbn}
             onSearchByKeyword={() => changeMethod('keyword')}

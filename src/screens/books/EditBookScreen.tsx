@@ -48,7 +48,7 @@ function EditBookForm({ book }: { book: Book }): ReactElement {
 
   async function saveBook(values: z.output<typeof bookFormSchema>): Promise<void> {
     const fields = pickEditedFields(values, dirtyFields);
-    if (isDirty) await store.execute(editBook, { bookId: book.id, fields });
+    if (isDirty) await store.executeCommand(editBook, { bookId: book.id, fields });
     allowLeaving();
     navigation.goBack();
   }

@@ -31,14 +31,14 @@ const TIER_OFFERS: TierOffer[] = [
 
 /** Its tokens are accepted only by the stand-in store in server/dev. */
 export function createFakeBilling(account = createStore(() => NEW_STORE_ACCOUNT)): FakeBilling {
-  function connect(): StoreAccount {
+  function connectStore(): StoreAccount {
     const state = account.getState();
     if (state.behavior === 'unavailable') throw new Error('Simulated store outage.');
     return state;
   }
 
   async function getCurrentPurchases(): Promise<PurchaseProof[]> {
-    const { purchase } = connect();
+    const { purchase } = connectStore();
     return purchase ? [purchase] : [];
   }
 
@@ -50,12 +50,12 @@ export function createFakeBilling(account = createStore(() => NEW_STORE_ACCOUNT)
     restore: getCurrentPurchases,
 
     async getTiers() {
-      connect();
+      connectStore();
       return TIER_OFFERS;
     },
 
     async purchase(tier, userId) {
-      const { behavior } = connect();
+      const { behavior } = connectStore();
       if (behavior === 'failing') throw new Error('Simulated payment failure.');
       if (behavior === 'canceled') return { status: 'canceled' };
 

@@ -31,10 +31,14 @@ export async function openSystemBrowser(
 
   const removeDialog = showDialog(
     'System browser',
-    <BrowserPage page={page} navigate={navigate} onClose={() => removeDialog()} />,
+    <BrowserPage
+      page={page}
+      showRequestedPage={showRequestedPage}
+      onClose={() => removeDialog()}
+    />,
     () => removeDialog(),
   );
-  function navigate(nextRequest: PageRequest): void {
+  function showRequestedPage(nextRequest: PageRequest): void {
     removeDialog();
     void openSystemBrowser(nextRequest, deliverUrl);
   }
@@ -42,14 +46,14 @@ export async function openSystemBrowser(
 
 interface BrowserPageProps {
   page: LoadedPage;
-  navigate: Navigate;
+  showRequestedPage: Navigate;
   onClose: () => void;
 }
 
-function BrowserPage({ page, navigate, onClose }: BrowserPageProps): ReactNode {
+function BrowserPage({ page, showRequestedPage, onClose }: BrowserPageProps): ReactNode {
   function handleLoad({ currentTarget }: SyntheticEvent<HTMLIFrameElement>): void {
     if (currentTarget.contentDocument) {
-      interceptNavigation(currentTarget.contentDocument, page.url, navigate);
+      interceptNavigation(currentTarget.contentDocument, page.url, showRequestedPage);
     }
   }
 
@@ -75,11 +79,15 @@ function BrowserPage({ page, navigate, onClose }: BrowserPageProps): ReactNode {
   );
 }
 
-function interceptNavigation(pageDocument: Document, pageUrl: string, navigate: Navigate): void {
+function interceptNavigation(
+  pageDocument: Document,
+  pageUrl: string,
+  showRequestedPage: Navigate,
+): void {
   for (const link of pageDocument.querySelectorAll('a[href]')) {
     link.addEventListener('click', (event) => {
       event.preventDefault();
-      navigate({ url: new URL(link.getAttribute('href') ?? '', pageUrl).href });
+      showRequestedPage({ url: new URL(link.getAttribute('href') ?? '', pageUrl).href });
     });
   }
   for (const form of pageDocument.forms) {
@@ -89,7 +97,7 @@ function interceptNavigation(pageDocument: Document, pageUrl: string, navigate: 
       const fields = [...new FormData(form, event.submitter)] as [string, string][];
       const formBody = new URLSearchParams(fields).toString();
       if (form.method === 'get') url.search = formBody;
-      navigate({ url: url.href, formBody: form.method === 'post' ? formBody : undefined });
+      showRequestedPage({ url: url.href, formBody: form.method === 'post' ? formBody : undefined });
     });
   }
 }

@@ -34,17 +34,17 @@ export interface CommandResult extends ExecutedCommand {
  */
 export interface LibraryStore extends Omit<StoreApi<LibraryState>, 'setState'> {
   /** Runs a user action. Rejects with a `RuleError`, and changes nothing, if a rule refuses it. */
-  execute<Input>(command: Command<Input>, input: Input): Promise<CommandResult>;
+  executeCommand<Input>(command: Command<Input>, input: Input): Promise<CommandResult>;
   /** Calls `listener` after each command has changed the state. Sync and restore never call it. */
   subscribeToCommands(listener: (command: ExecutedCommand) => void): () => void;
   /** Replaces the snapshot without checking a rule or marking records, as sync and restore need. */
-  write(update: (snapshot: Snapshot) => Snapshot): Promise<boolean>;
+  writeSnapshot(update: (snapshot: Snapshot) => Snapshot): Promise<boolean>;
   writeDocument<Value>(
     document: StoredDocument<Value>,
     update: (value: Value) => Value,
   ): Promise<boolean>;
   /** Stores any unsaved changes. */
-  save(): Promise<boolean>;
+  saveChanges(): Promise<boolean>;
 }
 
 export interface LibraryStoreDependencies {
@@ -70,24 +70,27 @@ export function createLibraryStore(
   initialSnapshot: Snapshot,
 ): LibraryStore {
   const { storage, getNow, createId, dateFormatter } = dependencies;
-  const writeSnapshot = createSnapshotWriter(storage, initialSnapshot);
+  const storeSnapshot = createSnapshotWriter(storage, initialSnapshot);
   const store = createStore<LibraryState>(() => ({ ...initialSnapshot, hasUnsavedChanges: false }));
   const { getState, getInitialState, subscribe } = store;
   const commandListeners = new Set<(command: ExecutedCommand) => void>();
 
-  async function save(): Promise<boolean> {
-    const isSaved = await writeSnapshot(getState());
+  async function saveChanges(): Promise<boolean> {
+    const isSaved = await storeSnapshot(getState());
     if (getState().hasUnsavedChanges === isSaved) store.setState({ hasUnsavedChanges: !isSaved });
     return isSaved;
   }
 
-  function write(update: (snapshot: Snapshot) => Snapshot): Promise<boolean> {
+  function writeSnapshot(update: (snapshot: Snapshot) => Snapshot): Promise<boolean> {
     const { library, documents } = update(getState());
     store.setState({ library, documents });
-    return save();
+    return saveChanges();
   }
 
-  async function execute<Input>(command: Command<Input>, input: Input): Promise<CommandResult> {
+  async function executeCommand<Input>(
+    command: Command<Input>,
+    input: Input,
+  ): Promise<CommandResult> {
     const previous = getState();
     const now = getNow();
     const userId = readDocument(previous, accountDocument)?.userId ?? null;
@@ -100,7 +103,7 @@ export function createLibraryStore(
     assertWithinRecordLimits(previous.library, library);
 
     const executedCommand = { previousLibrary: previous.library, changes };
-    const pendingWrite = write(() => next);
+    const pendingWrite = writeSnapshot(() => next);
     commandListeners.forEach((listener) => listener(executedCommand));
     return { ...executedCommand, isSaved: await pendingWrite };
   }
@@ -113,10 +116,10 @@ export function createLibraryStore(
       commandListeners.add(listener);
       return () => commandListeners.delete(listener);
     },
-    execute,
-    write,
-    save,
+    executeCommand,
+    writeSnapshot,
+    saveChanges,
     writeDocument: (document, update) =>
-      write((snapshot) => updateDocument(snapshot, document, update)),
+      writeSnapshot((snapshot) => updateDocument(snapshot, document, update)),
   };
 }

@@ -39,7 +39,7 @@ async function eraseUnusedPhotos(dependencies: PhotoCleanupDependencies): Promis
   const usedIds = collectUsedPhotoIds(listRecords(library, 'book'), services.getNow());
   const unusedIds = photoStore.listPhotoIds().filter((photoId) => !usedIds.has(photoId));
   // Until the change is stored, a restart brings back the books that use these photos.
-  if (unusedIds.length === 0 || !(await store.save())) return;
+  if (unusedIds.length === 0 || !(await store.saveChanges())) return;
   for (const photoId of unusedIds) {
     // A change to the books has scheduled another run.
     if (store.getState().library.tables.book !== library.tables.book) return;

@@ -37,7 +37,7 @@ export async function addAndSelectChild(
   fields: ChildFields,
 ): Promise<boolean> {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  const { changes, isSaved } = await store.execute(addChild, { ...fields, timeZone });
+  const { changes, isSaved } = await store.executeCommand(addChild, { ...fields, timeZone });
   const shelf = changes.find((change) => change.recordType === 'shelf');
   return shelf ? selectShelf(store, shelf.record.id) : isSaved;
 }
@@ -45,9 +45,9 @@ export async function addAndSelectChild(
 /** Sync erases a synced shelf after uploading this. Any other is erased from this phone only. */
 export async function deleteChild(store: LibraryStore, shelfId: string): Promise<boolean> {
   if (isShelfSynced(store.getState(), shelfId)) {
-    return (await store.execute(markChildDeleted, shelfId)).isSaved;
+    return (await store.executeCommand(markChildDeleted, shelfId)).isSaved;
   }
-  return store.write((snapshot) => removeShelf(snapshot, shelfId));
+  return store.writeSnapshot((snapshot) => removeShelf(snapshot, shelfId));
 }
 
 export function getSortMode(snapshot: Snapshot, shelf: Shelf): SortMode {
@@ -61,7 +61,7 @@ export async function changeSortMode(
   sortMode: SortMode,
 ): Promise<boolean> {
   if (canEditShelf(store.getState(), shelfId)) {
-    return (await store.execute(setSortMode, { shelfId, sortMode })).isSaved;
+    return (await store.executeCommand(setSortMode, { shelfId, sortMode })).isSaved;
   }
   return store.writeDocument(supporterSortModesDocument, (sortModes) => ({
     ...sortModes,

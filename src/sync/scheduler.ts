@@ -20,7 +20,7 @@ export interface SchedulerDependencies {
 
 export interface SyncScheduler {
   /** Syncs now and on the schedule, as in the foreground. Returns the function that stops it. */
-  start(): () => void;
+  startScheduler(): () => void;
   setForeground(isForeground: boolean): void;
   /** Syncs at once. During a `Retry-After` delay it returns that failure without a request. */
   syncNow(): Promise<SyncResult>;
@@ -93,7 +93,7 @@ export function createSyncScheduler(dependencies: SchedulerDependencies): SyncSc
     }, CHANGE_DELAY_MS);
   }
 
-  function start(): () => void {
+  function startScheduler(): () => void {
     isStarted = true;
     const unsubscribeFromStore = store.subscribe((state, previous) => {
       if (state.library !== previous.library) scheduleChangeRun();
@@ -121,5 +121,5 @@ export function createSyncScheduler(dependencies: SchedulerDependencies): SyncSc
     if (isForeground || client.hasUnsentChanges()) requestSync();
   }
 
-  return { start, setForeground, syncNow, requestSync };
+  return { startScheduler, setForeground, syncNow, requestSync };
 }

@@ -114,7 +114,7 @@ export function createSessionController(dependencies: ControllerDependencies): S
           ...listSyncedShelfIds(snapshot).filter(isOwned),
           ...handovers.map(({ shelfId }) => shelfId),
         ]);
-        await store.write((current) => detachShelves(current, keptShelfIds));
+        await store.writeSnapshot((current) => detachShelves(current, keptShelfIds));
         await removeCredentials();
       });
     },

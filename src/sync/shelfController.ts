@@ -88,7 +88,7 @@ export function createShelfController(dependencies: ControllerDependencies): She
   const { store, httpClient, createId, runExclusively, syncNow } = dependencies;
 
   async function writeExclusively(update: (snapshot: Snapshot) => Snapshot): Promise<void> {
-    await runExclusively(() => store.write(update));
+    await runExclusively(() => store.writeSnapshot(update));
   }
 
   async function leaveOnServer(shelfId: string): Promise<void> {
@@ -114,7 +114,7 @@ export function createShelfController(dependencies: ControllerDependencies): She
       await syncNow();
       await runExclusively(async () => {
         await leaveOnServer(shelfId);
-        await store.write((snapshot) => removeLeftShelf(snapshot, dependencies, shelfId));
+        await store.writeSnapshot((snapshot) => removeLeftShelf(snapshot, dependencies, shelfId));
       });
     },
 

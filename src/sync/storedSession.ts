@@ -29,7 +29,7 @@ export async function saveSession(
 ): Promise<void> {
   await tokenStore.setToken('recoveryCode', formatCode(recoveryCode));
   await tokenStore.setToken('session', token);
-  await store.write((snapshot) => {
+  await store.writeSnapshot((snapshot) => {
     const excludedIds = listUnsharedChildShelves(snapshot)
       .map(({ shelf }) => shelf.id)
       .filter((shelfId) => !uploadedShelfIds.includes(shelfId));
@@ -48,7 +48,7 @@ export async function expireSession({
   tokenStore,
   createId,
 }: SessionStorage): Promise<void> {
-  await store.write((snapshot) =>
+  await store.writeSnapshot((snapshot) =>
     updateDocument(
       updateDocument(snapshot, accountDocument, () => null),
       syncNoticesDocument,

@@ -67,7 +67,7 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
     const summaries = await fetchShelves(httpClient, signal);
     const snapshot = store.getState();
     const connectedSnapshot = connectShelves(snapshot, accountId, summaries);
-    if (connectedSnapshot !== snapshot) await store.write(() => connectedSnapshot);
+    if (connectedSnapshot !== snapshot) await store.writeSnapshot(() => connectedSnapshot);
 
     let shelfError: ApiError | undefined;
     for (const shelfId of listSyncedShelfIds(store.getState())) {

@@ -49,7 +49,7 @@ async function prepareCreation({ store, status, shelfId }: ShelfRun): Promise<bo
   );
   if (refusedParents.length === 2) return false;
   status.setState({ rejections: rejections.filter((rejection) => rejection.shelfId !== shelfId) });
-  await store.write((snapshot) => resetShelf(snapshot, shelfId));
+  await store.writeSnapshot((snapshot) => resetShelf(snapshot, shelfId));
   return true;
 }
 
@@ -73,15 +73,17 @@ export async function syncShelf(run: ShelfRun, handledCodes: string[] = []): Pro
     const { code } = error;
     switch (code) {
       case 'unknown_cursor':
-        await store.write((snapshot) => resetShelf(snapshot, shelfId));
+        await store.writeSnapshot((snapshot) => resetShelf(snapshot, shelfId));
         return syncShelf(run, [...handledCodes, code]);
       case 'read_only':
-        await store.write((snapshot) => updateConnection(snapshot, shelfId, { role: 'supporter' }));
+        await store.writeSnapshot((snapshot) =>
+          updateConnection(snapshot, shelfId, { role: 'supporter' }),
+        );
         return syncShelf(run, [...handledCodes, code]);
       case 'member_removed':
       case 'shelf_deleted':
       case 'not_member':
-        await store.write((snapshot) => applyRefusal(snapshot, run, code));
+        await store.writeSnapshot((snapshot) => applyRefusal(snapshot, run, code));
         return;
       default:
         throw error;

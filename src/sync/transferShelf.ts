@@ -97,7 +97,7 @@ async function storeExchanges(run: ShelfRun, exchanges: readonly Exchange[]): Pr
   const { store, status, shelfId } = run;
   const cursor = exchanges.at(-1)?.response.cursor;
   if (cursor === undefined) return;
-  await store.write((snapshot) => {
+  await store.writeSnapshot((snapshot) => {
     const library = applyExchanges(snapshot.library, exchanges);
     const next = { library, documents: snapshot.documents };
     const child = findChild(library, shelfId);
@@ -189,7 +189,7 @@ export async function replaceWithServerCopy(run: ShelfRun): Promise<void> {
     received.push(...response.changes);
     page = response;
   }
-  await run.store.write((snapshot) =>
+  await run.store.writeSnapshot((snapshot) =>
     updateConnection(dropPendingChanges(snapshot, run, received), run.shelfId, {
       cursor: page.cursor,
       isRestored: undefined,

@@ -240,14 +240,14 @@ describe('restoring a backup while sharing', () => {
   /** Returns the function that restores the owner's current data, pending and with no cursor. */
   function backUp(): () => Promise<unknown> {
     const backup = resetShelf(owner.snapshot, shelfId);
-    return () => owner.sync.runExclusively(() => owner.store.write(() => backup));
+    return () => owner.sync.runExclusively(() => owner.store.writeSnapshot(() => backup));
   }
 
   test("the family's newer readings and deletions still apply", async () => {
     const deletedId = await owner.logReading(bookId);
     await syncInOrder(owner, partner);
     const restore = backUp();
-    await partner.store.execute(deleteReading, deletedId);
+    await partner.store.executeCommand(deleteReading, deletedId);
     const newId = await partner.logReading(bookId);
     await syncInOrder(partner, owner);
 

@@ -106,7 +106,7 @@ async function restoreOnNewPhone(googleAccount: string) {
 }
 
 function logOneReading(phone: Phone, bookId: string) {
-  return phone.store.execute(logReading, { bookId });
+  return phone.store.executeCommand(logReading, { bookId });
 }
 
 test('text is identical after backup and restore', async () => {

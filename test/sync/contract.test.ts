@@ -42,7 +42,7 @@ describe.each<[string, TestServer]>([
     return httpClient;
   }
 
-  function sync(client: AxiosInstance, changes: LocalChange[], cursor: string | null = null) {
+  function postSync(client: AxiosInstance, changes: LocalChange[], cursor: string | null = null) {
     return sendSyncRequest(client, { shelfId, cursor, changes: changes.map(removePendingFlag) });
   }
 
@@ -66,7 +66,7 @@ describe.each<[string, TestServer]>([
     ownerAccount = account;
     owner = await createClient(account.token);
     shelfId = shelf.id;
-    await sync(owner, [
+    await postSync(owner, [
       { recordType: 'child', record: child },
       { recordType: 'shelf', record: shelf },
     ]);
@@ -104,11 +104,11 @@ describe.each<[string, TestServer]>([
 
   test('a cursor returns the later changes of others', async () => {
     const partner = await addMember('partner');
-    const { cursor } = await sync(owner, []);
+    const { cursor } = await postSync(owner, []);
     const change = createBookChange();
-    await sync(partner.client, [change]);
+    await postSync(partner.client, [change]);
 
-    const { changes } = await sync(owner, [createBookChange()], cursor);
+    const { changes } = await postSync(owner, [createBookChange()], cursor);
 
     expect(changes).toEqual([removePendingFlag(change)]);
   });
@@ -116,9 +116,9 @@ describe.each<[string, TestServer]>([
   test('the last writer wins', async () => {
     const later = createBookChange({ updatedAt: '2026-02-02T00:00:00.000Z' });
     const earlier = createBookChange({ id: later.record.id, title: 'Earlier' });
-    const { cursor } = await sync(owner, [later]);
+    const { cursor } = await postSync(owner, [later]);
 
-    expect((await sync(owner, [earlier], cursor)).changes).toEqual([removePendingFlag(later)]);
+    expect((await postSync(owner, [earlier], cursor)).changes).toEqual([removePendingFlag(later)]);
   });
 
   test("a partner's invite gives its role", async () => {
@@ -142,7 +142,7 @@ describe.each<[string, TestServer]>([
 
     await changeMemberRole(owner, { shelfId, userId, role: 'supporter' });
 
-    await expect(sync(client, [createBookChange()])).rejects.toMatchObject({
+    await expect(postSync(client, [createBookChange()])).rejects.toMatchObject({
       status: 403,
       code: 'read_only',
     });
@@ -151,7 +151,9 @@ describe.each<[string, TestServer]>([
   test('a stranger cannot read', async () => {
     const { token } = await createAccount(await createClient(), { displayName: 'Mio' });
 
-    await expect(sync(await createClient(token), [])).rejects.toMatchObject({ code: 'not_member' });
+    await expect(postSync(await createClient(token), [])).rejects.toMatchObject({
+      code: 'not_member',
+    });
   });
 
   test('only the owner removes a partner', async () => {
@@ -167,7 +169,7 @@ describe.each<[string, TestServer]>([
 
     await removeMember(owner, { shelfId, userId });
 
-    await expect(sync(client, [])).rejects.toMatchObject({ code: 'member_removed' });
+    await expect(postSync(client, [])).rejects.toMatchObject({ code: 'member_removed' });
     expect(await fetchMembers(owner, shelfId)).toMatchObject({
       members: [{ userId: ownerAccount.userId, displayName: 'Mika', role: 'owner' }],
       formerMembers: [{ userId, displayName: 'Ken' }],

@@ -29,7 +29,7 @@ beforeEach(async () => {
 });
 
 function renameBook(phone: TestPhone, title: string) {
-  return phone.store.execute(editBook, { bookId, fields: { title } });
+  return phone.store.executeCommand(editBook, { bookId, fields: { title } });
 }
 
 function listTitles(phone: TestPhone): string[] {
@@ -219,7 +219,7 @@ describe('rule 7: the same ISBN from two phones', () => {
 
 describe('rule 8: a deletion against an unseen reading', () => {
   test.each(['deletion', 'reading'])('the book stays when the %s syncs first', async (first) => {
-    await owner.store.execute(deleteBook, bookId);
+    await owner.store.executeCommand(deleteBook, bookId);
     await partner.logReading(bookId);
 
     const phones = first === 'deletion' ? [owner, partner] : [partner, owner];
@@ -232,7 +232,9 @@ describe('rule 8: a deletion against an unseen reading', () => {
   test('the book stays when it is deleted while the reading downloads', async () => {
     await partner.logReading(bookId);
     await partner.runSync();
-    owner.interceptNextSyncRequest(runInFlight(() => owner.store.execute(deleteBook, bookId)));
+    owner.interceptNextSyncRequest(
+      runInFlight(() => owner.store.executeCommand(deleteBook, bookId)),
+    );
 
     await syncInOrder(owner, partner);
 
@@ -243,7 +245,7 @@ describe('rule 8: a deletion against an unseen reading', () => {
     await partner.logReading(bookId);
     await syncInOrder(partner, owner);
 
-    await owner.store.execute(deleteBook, bookId);
+    await owner.store.executeCommand(deleteBook, bookId);
     await syncInOrder(owner, partner);
 
     expect(partner.listVisibleBooks()).toEqual([]);
@@ -253,8 +255,8 @@ describe('rule 8: a deletion against an unseen reading', () => {
 test('rule 9: of two active goals, both phones show the one created last', async () => {
   const goal = { shelfId, startDate: '2026-06-01', deadline: '2026-12-31' };
   partner.advanceClock(1_000);
-  await partner.store.execute(addGoal, { ...goal, target: 200 });
-  await owner.store.execute(addGoal, { ...goal, target: 100 });
+  await partner.store.executeCommand(addGoal, { ...goal, target: 200 });
+  await owner.store.executeCommand(addGoal, { ...goal, target: 100 });
 
   await syncInOrder(partner, owner, partner);
 
@@ -398,7 +400,7 @@ describe('rule 11: 403', () => {
     beforeEach(async () => {
       phone = new TestPhone(server);
       const { library } = owner;
-      await phone.store.write((snapshot) => ({ ...snapshot, library }));
+      await phone.store.writeSnapshot((snapshot) => ({ ...snapshot, library }));
       await phone.logReading(bookId);
       await phone.turnOnSharing();
     });

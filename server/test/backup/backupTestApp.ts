@@ -69,7 +69,7 @@ export function openCallback(callbackUrl: string): Promise<string> {
 }
 
 /** Completes the consent flow and returns the body of the exchange request. */
-export async function authorize(
+export async function completeConsent(
   app: BackupTestApp,
   account = app.createGoogleAccount(),
   consent: { isScopeGranted?: boolean } = {},
@@ -80,7 +80,7 @@ export async function authorize(
 }
 
 export async function connectPhone(app: BackupTestApp, account = app.createGoogleAccount()) {
-  const exchange = await authorize(app, account);
+  const exchange = await completeConsent(app, account);
   const response = await app.request.post('/backup/connection').send(exchange).expect(201);
   const { token } = response.body as { token: string };
   const sendRequest = (method: 'get' | 'post' | 'put' | 'delete', path: string) =>

@@ -6,7 +6,7 @@ import { backupAuthorizations, backupConnections } from '../../src/backup/schema
 import { requireBackupSettings } from '../../src/backup/settings.js';
 import { generateToken } from '../../src/security/tokens.js';
 import {
-  authorize,
+  completeConsent,
   connectPhone,
   createBackupTestApp,
   openCallback,
@@ -34,7 +34,7 @@ test('the consent page is asked for the application data scope only', async () =
 test('the one-time code is exchanged for a backup token without an account', async () => {
   const account = app.createGoogleAccount();
 
-  const response = await exchangeCode(await authorize(app, account));
+  const response = await exchangeCode(await completeConsent(app, account));
 
   expect(response.status).toBe(201);
   expect(response.body).toMatchObject({ emailAddress: account.emailAddress });
@@ -50,7 +50,7 @@ test('declined consent returns to the app with an error', async () => {
 });
 
 test('consent without the Drive scope counts as declined', async () => {
-  const exchange = await authorize(app, app.createGoogleAccount(), { isScopeGranted: false });
+  const exchange = await completeConsent(app, app.createGoogleAccount(), { isScopeGranted: false });
 
   const response = await exchangeCode(exchange);
 
@@ -74,7 +74,7 @@ test('consent expires after 30 minutes', async () => {
 });
 
 test('a wrong code verifier is refused and leaves the code usable', async () => {
-  const exchange = await authorize(app);
+  const exchange = await completeConsent(app);
 
   const response = await exchangeCode({ ...exchange, codeVerifier: generateToken() });
 
@@ -83,7 +83,7 @@ test('a wrong code verifier is refused and leaves the code usable', async () => 
 });
 
 test('two simultaneous exchanges of one code yield one token', async () => {
-  const exchange = await authorize(app);
+  const exchange = await completeConsent(app);
 
   const responses = await Promise.all([exchangeCode(exchange), exchangeCode(exchange)]);
 
@@ -91,7 +91,7 @@ test('two simultaneous exchanges of one code yield one token', async () => {
 });
 
 test('the one-time code expires after 5 minutes', async () => {
-  const exchange = await authorize(app);
+  const exchange = await completeConsent(app);
   app.clock.advance(5 * MINUTE_MS);
 
   const response = await exchangeCode(exchange);

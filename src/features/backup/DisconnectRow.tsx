@@ -14,7 +14,7 @@ export function DisconnectRow(): ReactElement {
   const { showToast } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function disconnect(): void {
+  function confirmDisconnection(): void {
     setIsConfirming(false);
     disconnectDrive(app).then(
       () => showToast({ message: 'Google Drive disconnected' }),
@@ -38,7 +38,7 @@ export function DisconnectRow(): ReactElement {
         message="This phone stops backing up. Your records stay here, and your backups stay in Drive."
         confirmLabel="Disconnect"
         isDanger
-        onConfirm={disconnect}
+        onConfirm={confirmDisconnection}
         onCancel={() => setIsConfirming(false)}
       />
     </>

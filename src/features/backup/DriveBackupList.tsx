@@ -25,7 +25,7 @@ export function DriveBackupList({ emailAddress }: { emailAddress: string | null 
   const [downloadedFraction, setDownloadedFraction] = useState(0);
   const accountName = emailAddress ?? 'this Google account';
 
-  function connect(): void {
+  function startConnection(): void {
     void controller.startConnection('DriveBackups');
   }
 
@@ -47,7 +47,7 @@ export function DriveBackupList({ emailAddress }: { emailAddress: string | null 
         message={message}
         action={
           recovery === 'connect'
-            ? { label: 'Connect again', onPress: connect }
+            ? { label: 'Connect again', onPress: startConnection }
             : { label: 'Try again', onPress: () => void query.refetch() }
         }
       />
@@ -60,7 +60,7 @@ export function DriveBackupList({ emailAddress }: { emailAddress: string | null 
         illustration="noMatches"
         title="No backup found"
         message={`There’s no Oncemore backup in ${accountName}. It may be in another Google account.`}
-        action={{ label: 'Use another account', onPress: connect }}
+        action={{ label: 'Use another account', onPress: startConnection }}
       />
     );
   }
@@ -71,7 +71,7 @@ export function DriveBackupList({ emailAddress }: { emailAddress: string | null 
         <FailureBanner
           failure={toBackupFailure(restore.error)}
           onRetry={restore.retry}
-          onConnect={connect}
+          onConnect={startConnection}
         />
       )}
       <ListGroup
@@ -90,7 +90,7 @@ export function DriveBackupList({ emailAddress }: { emailAddress: string | null 
       {restore.isLoading && (
         <TransferProgress label="Downloading the backup" fraction={downloadedFraction} />
       )}
-      <Button label="Use another account" variant="plain" onPress={connect} />
+      <Button label="Use another account" variant="plain" onPress={startConnection} />
       {restore.sheet}
     </>
   );

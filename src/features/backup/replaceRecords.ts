@@ -39,8 +39,8 @@ export async function replaceRecords(
   const restored = addUndoPoint(applyBackup(previous, backup, mode), undoPoint);
   const next = updateDocument(restored, isBackupSuggestionClosedDocument, () => true);
   assertWithinRecordLimits(previous.library, next.library);
-  if (await store.write(() => next)) return undoPoint;
+  if (await store.writeSnapshot(() => next)) return undoPoint;
 
-  await store.write(() => previous);
+  await store.writeSnapshot(() => previous);
   throw createStorageError();
 }

@@ -52,8 +52,8 @@ export function ExternalCountSheet({
 
   async function saveEntry(values: z.output<typeof externalCountFormSchema>): Promise<void> {
     const result = await (entry
-      ? store.execute(editExternalCount, { ...values, externalCountId: entry.id })
-      : store.execute(addExternalCount, { ...values, shelfId, bookId }));
+      ? store.executeCommand(editExternalCount, { ...values, externalCountId: entry.id })
+      : store.executeCommand(addExternalCount, { ...values, shelfId, bookId }));
     onClose();
     showUndoToast(
       result,

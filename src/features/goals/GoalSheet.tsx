@@ -73,8 +73,8 @@ export function GoalSheet({
 
   async function saveGoal(fields: GoalFields): Promise<void> {
     const result = await (goal
-      ? store.execute(editGoal, { ...fields, goalId: goal.id })
-      : store.execute(addGoal, { ...fields, shelfId: shelf.id }));
+      ? store.executeCommand(editGoal, { ...fields, goalId: goal.id })
+      : store.executeCommand(addGoal, { ...fields, shelfId: shelf.id }));
     onClose();
     showUndoToast(result, 'Goal saved');
   }

@@ -11,7 +11,7 @@ export type OffersProblem = 'offline' | 'serverUnavailable' | 'storeUnavailable'
 
 export type OffersState =
   | { status: 'loading' }
-  | { status: OffersProblem; retry: () => void }
+  | { status: OffersProblem; retryLoading: () => void }
   | { status: 'ready'; offers: TierOffer[]; tierList: TierList };
 
 /**
@@ -30,20 +30,20 @@ export function useOffers(entitlementQuery: UseQueryResult): OffersState {
 
   const queries = [serverQuery, storeQuery, entitlementQuery].filter((query) => query.isEnabled);
 
-  function retry(): void {
+  function retryLoading(): void {
     queries.forEach((query) => void query.refetch());
   }
 
-  if (!isOnline) return { status: 'offline', retry };
+  if (!isOnline) return { status: 'offline', retryLoading };
   if (queries.some((query) => query.isFetching && !query.isSuccess)) return { status: 'loading' };
   if (!serverQuery.isSuccess || entitlementQuery.isError) {
-    return { status: 'serverUnavailable', retry };
+    return { status: 'serverUnavailable', retryLoading };
   }
 
   const tierList = serverQuery.data;
-  if (tierList.tiers.length === 0) return { status: 'notOffered', retry };
+  if (tierList.tiers.length === 0) return { status: 'notOffered', retryLoading };
   const offers = storeQuery.data?.filter(({ tier }) => tierList.tiers.includes(tier)) ?? [];
   return offers.length > 0
     ? { status: 'ready', offers, tierList }
-    : { status: 'storeUnavailable', retry };
+    : { status: 'storeUnavailable', retryLoading };
 }

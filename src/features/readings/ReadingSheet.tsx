@@ -52,10 +52,10 @@ export function ReadingSheet({ book, child, reading, onClose }: ReadingSheetProp
   async function saveReading(values: z.output<typeof readingFormSchema>): Promise<void> {
     const input = { ...values, readAt: values.readAt ?? services.getNow().toISOString() };
     if (reading) {
-      const result = await store.execute(editReading, { ...input, readingId: reading.id });
+      const result = await store.executeCommand(editReading, { ...input, readingId: reading.id });
       showUndoToast(result, 'Reading saved');
     } else {
-      const result = await store.execute(logReading, { ...input, bookId: book.id });
+      const result = await store.executeCommand(logReading, { ...input, bookId: book.id });
       services.haptics.playTick();
       showUndoToast(result, describeTotal(getBookTotal(store.getState().library, book.id)));
     }

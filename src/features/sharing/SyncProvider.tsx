@@ -12,7 +12,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactElemen
   const [sync] = useState(() => createSyncService(app));
   const isForeground = useIsForeground();
 
-  useEffect(() => sync.start(), [sync]);
+  useEffect(() => sync.startScheduler(), [sync]);
   useEffect(() => sync.setForeground(isForeground), [sync, isForeground]);
 
   return <SyncContext value={sync}>{children}</SyncContext>;

@@ -25,7 +25,7 @@ export function SaveFailureNotice({ children }: { children: ReactNode }): ReactE
 
   useEffect(() => {
     if (!hasUnsavedChanges) return undefined;
-    const timer = setInterval(() => void store.save(), RETRY_INTERVAL_MS);
+    const timer = setInterval(() => void store.saveChanges(), RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [hasUnsavedChanges, store]);
 
@@ -36,7 +36,7 @@ export function SaveFailureNotice({ children }: { children: ReactNode }): ReactE
           tone="danger"
           title="Your latest changes aren’t saved yet"
           message="This phone may be out of space. Keep Oncemore open while you free some up. Everything saved earlier is safe."
-          action={{ label: 'Try saving again', onPress: () => void store.save() }}
+          action={{ label: 'Try saving again', onPress: () => void store.saveChanges() }}
           style={[styles.banner, bannerInsetStyle]}
         />
       )}

@@ -8,7 +8,7 @@ import { useApp } from '@/state/AppContext';
 import type { CommandResult } from '@/state/libraryStore';
 
 export interface CommandRunner {
-  /** Shows a refusal as a toast and resolves to null. A form calls `store.execute` instead. */
+  /** Shows a refusal as a toast and resolves to null. A form calls `store.executeCommand` instead. */
   runCommand: <Input>(command: Command<Input>, input: Input) => Promise<CommandResult | null>;
   /** Shows `message` with Undo, but only if the command ran and its write succeeded. */
   showUndoToast: (result: CommandResult | null, message: string, onUndo?: () => void) => void;
@@ -24,7 +24,7 @@ export function useCommandRunner(): CommandRunner {
       input: Input,
     ): Promise<CommandResult | null> {
       try {
-        return await store.execute(command, input);
+        return await store.executeCommand(command, input);
       } catch (error) {
         if (!(error instanceof RuleError)) throw error;
         showToast({ message: error.message, tone: 'danger' });

@@ -35,7 +35,9 @@ export function EditChildScreen({
       title={child.name}
       saveLabel="Save changes"
       child={child}
-      onSave={(_fields, editedFields) => store.execute(editChild, { ...editedFields, shelfId })}
+      onSave={(_fields, editedFields) =>
+        store.executeCommand(editChild, { ...editedFields, shelfId })
+      }
     >
       {isOwner && (
         <ListGroup>

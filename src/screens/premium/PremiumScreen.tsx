@@ -81,8 +81,8 @@ export function PremiumScreen(): ReactElement {
           ))}
         </View>
       )}
-      {canBuy && 'retry' in offersState && (
-        <OffersProblemBanner problem={offersState.status} onRetry={offersState.retry} />
+      {canBuy && 'retryLoading' in offersState && (
+        <OffersProblemBanner problem={offersState.status} onRetry={offersState.retryLoading} />
       )}
       {offers.length > 0 && (
         <View role="radiogroup" aria-label="Passes" style={styles.tiers}>

@@ -95,7 +95,7 @@ export class Simulation {
     const { shelfId, random, model } = this;
     if (!canEditShelf(phone.snapshot, shelfId)) return;
     const { library } = phone;
-    const { changes } = await phone.store.execute(action, { shelfId, random });
+    const { changes } = await phone.store.executeCommand(action, { shelfId, random });
     for (const change of changes) {
       const previous = findRecord(library, change.recordType, change.record.id);
       model.recordWrite(this.phones.indexOf(phone), change, previous, phone.services.clock.now);

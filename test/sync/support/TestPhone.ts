@@ -127,12 +127,12 @@ export class TestPhone {
   /** Returns the shelf id. */
   async addChild(name: string): Promise<string> {
     const fields = { name, birthday: null, accentColor: 'violet', timeZone: 'UTC' } as const;
-    return (await this.store.execute(addChild, fields)).changes[1].record.id;
+    return (await this.store.executeCommand(addChild, fields)).changes[1].record.id;
   }
 
   /** Returns the book id. */
   async addBook(shelfId: string, fields: Partial<BookFields> = {}): Promise<string> {
-    const { changes } = await this.store.execute(addBook, {
+    const { changes } = await this.store.executeCommand(addBook, {
       shelfId,
       siblingShelfIds: [],
       list: 'read',
@@ -143,12 +143,12 @@ export class TestPhone {
 
   /** Returns the reading id. */
   async logReading(bookId: string, input: ReadingInput = {}): Promise<string> {
-    return (await this.store.execute(logReading, { ...input, bookId })).changes[0].record.id;
+    return (await this.store.executeCommand(logReading, { ...input, bookId })).changes[0].record.id;
   }
 
   /** Stores records without checking any rule. */
   async writeRecords(records: LocalRecordLists): Promise<void> {
-    await this.store.write((snapshot) => ({
+    await this.store.writeSnapshot((snapshot) => ({
       ...snapshot,
       library: updateLibrary(snapshot.library, records),
     }));

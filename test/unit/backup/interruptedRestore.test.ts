@@ -66,7 +66,7 @@ test('a failed restore is not stored by a later write', async () => {
   await expect(restoreBackup(app, source, 'replace')).rejects.toThrow('couldn’t save');
   services.storage.isWriteFailing = false;
 
-  await app.store.save();
+  await app.store.saveChanges();
 
   expect(indexRecords((await loadStoredSnapshot(services.storage)).library)).toEqual(oldData);
 });

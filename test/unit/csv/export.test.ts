@@ -89,7 +89,10 @@ describe('importing an export into its own shelf', () => {
 
   test('adds nothing after the book was renamed', async () => {
     const phone = await createTestStore(records);
-    await phone.store.execute(editBook, { bookId: moonBook.id, fields: { title: 'Renamed' } });
+    await phone.store.executeCommand(editBook, {
+      bookId: moonBook.id,
+      fields: { title: 'Renamed' },
+    });
     expect(planText(phone, exportRecords(records)).plannedItems).toEqual([]);
   });
 

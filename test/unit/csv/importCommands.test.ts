@@ -68,7 +68,7 @@ describe('importing', () => {
     const phone = await createTestStore(oneChild);
     const draft = createImportDraft(parseFile('Title\nFox\nOwl'), hanaShelf.id);
     const excludedItemIds = new Set([draft.items[0].id]);
-    await phone.store.execute(importBooks, { draft, excludedItemIds });
+    await phone.store.executeCommand(importBooks, { draft, excludedItemIds });
     expect(listBooks(phone.getLibrary(), hanaShelf.id)).toMatchObject([{ title: 'Owl' }]);
   });
 
@@ -193,7 +193,7 @@ describe('importing again', () => {
   test('on a second phone is older than an edit on the first', async () => {
     const firstPhone = await createPhoneWithImport('Title\nFox');
     const bookId = findBook(firstPhone, 'Fox').id;
-    await firstPhone.store.execute(editBook, { bookId, fields: { note: 'From Grandma' } });
+    await firstPhone.store.executeCommand(editBook, { bookId, fields: { note: 'From Grandma' } });
     const secondPhone = await createTestStore(oneChild);
     secondPhone.clock.now = new Date(2026, 5, 16);
     await importText(secondPhone, 'Title\nFox');
@@ -221,7 +221,7 @@ describe('importing again', () => {
   test('does not restore a deleted reading', async () => {
     const phone = await createPhoneWithImport();
     const [reading] = listReadings(phone.getLibrary(), findBook(phone, 'Moon Slippers').id);
-    await phone.store.execute(deleteReading, reading.id);
+    await phone.store.executeCommand(deleteReading, reading.id);
     expect(planText(phone, SPREADSHEET).plannedItems).toEqual([]);
   });
 
@@ -229,13 +229,13 @@ describe('importing again', () => {
     const phone = await createPhoneWithImport();
     const [{ id }] = listReadings(phone.getLibrary(), findBook(phone, 'Moon Slippers').id);
     const edit = { readingId: id, readAt: '2026-05-01T12:00:00.000Z', mood: null, comment: null };
-    await phone.store.execute(editReading, edit);
+    await phone.store.executeCommand(editReading, edit);
     expect(planText(phone, SPREADSHEET).plannedItems).toEqual([]);
   });
 
   test('skips a deleted book', async () => {
     const phone = await createPhoneWithImport();
-    await phone.store.execute(deleteBook, findBook(phone, 'Up, Up, Umbrella').id);
+    await phone.store.executeCommand(deleteBook, findBook(phone, 'Up, Up, Umbrella').id);
     expect(planText(phone, SPREADSHEET)).toMatchObject({
       plannedItems: [],
       skippedRows: [{ lineNumber: 5, reason: 'You deleted this book, so it stays deleted.' }],
@@ -270,15 +270,15 @@ describe('importing into a copy of the shelf', () => {
 describe('undo', () => {
   test('keeps a book with the reading that it gained since', async () => {
     const phone = await createPhoneWithImport('Title,Count\nFox,40');
-    await phone.store.execute(logReading, { bookId: findBook(phone, 'Fox').id });
-    await phone.store.execute(undoImport, phone.result);
+    await phone.store.executeCommand(logReading, { bookId: findBook(phone, 'Fox').id });
+    await phone.store.executeCommand(undoImport, phone.result);
     expect(getShelfTotal(phone.getLibrary(), hanaShelf.id)).toBe(1);
   });
 
   test('returns the shelf to its earlier books and total', async () => {
     const records = { ...oneChild, book: [{ ...moonBook, list: 'want' }] };
     const { store, result, getLibrary } = await createPhoneWithImport(SPREADSHEET, records);
-    await store.execute(undoImport, result);
+    await store.executeCommand(undoImport, result);
     expect(listBooks(getLibrary(), hanaShelf.id)).toMatchObject([
       { id: moonBook.id, list: 'want' },
     ]);
@@ -287,14 +287,14 @@ describe('undo', () => {
 
   test('allows the same file to be imported again', async () => {
     const phone = await createPhoneWithImport();
-    await phone.store.execute(undoImport, phone.result);
+    await phone.store.executeCommand(undoImport, phone.result);
     await importText(phone, SPREADSHEET);
     expect(getShelfTotal(phone.getLibrary(), hanaShelf.id)).toBe(SPREADSHEET_TOTAL);
   });
 
   test('adds nothing to Recently Deleted', async () => {
     const { store, result, getLibrary, clock } = await createPhoneWithImport();
-    await store.execute(undoImport, result);
+    await store.executeCommand(undoImport, result);
     expect(listRecentlyDeletedBooks(getLibrary(), hanaShelf.id, clock.now)).toEqual([]);
   });
 });

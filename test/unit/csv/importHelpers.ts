@@ -31,7 +31,7 @@ export function planText(phone, text: string, shelfId = hanaShelf.id) {
 
 export function importText(phone, text: string, shelfId = hanaShelf.id) {
   const draft = createImportDraft(parseFile(text), shelfId);
-  return phone.store.execute(importBooks, { draft, excludedItemIds: new Set() });
+  return phone.store.executeCommand(importBooks, { draft, excludedItemIds: new Set() });
 }
 
 export function findBook(phone, title: string) {

@@ -34,7 +34,10 @@ async function listFilesAfterCleanup(app) {
 }
 
 function removePhoto(app) {
-  return app.store.execute(editBook, { bookId: photoBook.id, fields: { coverPhotoId: null } });
+  return app.store.executeCommand(editBook, {
+    bookId: photoBook.id,
+    fields: { coverPhotoId: null },
+  });
 }
 
 function advanceDays(app, dayCount: number) {
@@ -62,9 +65,9 @@ test('a photo stays while a sibling’s book uses it', async () => {
 
 test('Undo after deleting a book finds its photo', async () => {
   const app = await startCleanup();
-  const deletion = await app.store.execute(deleteBook, photoBook.id);
+  const deletion = await app.store.executeCommand(deleteBook, photoBook.id);
   await listFilesAfterCleanup(app);
-  await app.store.execute(undoChanges, [deletion]);
+  await app.store.executeCommand(undoChanges, [deletion]);
   expect(await listFilesAfterCleanup(app)).toEqual([moonPhoto.id]);
 });
 
@@ -73,7 +76,7 @@ test.each([
   [31, []],
 ])('a deleted book’s photo follows Recently Deleted: day %i', async (dayCount, expectedIds) => {
   const app = await startCleanup();
-  await app.store.execute(deleteBook, photoBook.id);
+  await app.store.executeCommand(deleteBook, photoBook.id);
   await listFilesAfterCleanup(app);
   advanceDays(app, dayCount);
   expect(await listFilesAfterCleanup(app)).toEqual(expectedIds);
@@ -101,7 +104,7 @@ describe('when the removal is not stored', () => {
   test('the photo is erased after a later write succeeds', async () => {
     const app = await failRemoval();
     app.services.storage.isWriteFailing = false;
-    await app.store.save();
+    await app.store.saveChanges();
     expect(await listFilesAfterCleanup(app)).toEqual([]);
   });
 });

@@ -185,7 +185,7 @@ describe('scheduling', () => {
     const phone = await createPhone();
     await phone.syncAfter();
     phone.services.http.requests.length = 0;
-    await phone.store.execute(logReading, { bookId: moonBook.id });
+    await phone.store.executeCommand(logReading, { bookId: moonBook.id });
     await phone.syncAfter(POLL_INTERVAL_MS);
     expect(phone.services.http.requests).toEqual([]);
   });
@@ -194,7 +194,7 @@ describe('scheduling', () => {
     const phone = await createPhone({ photos: [moonPhoto, foxPhoto] });
     await phone.syncAfter();
     const fields = { coverPhotoId: foxPhoto.id };
-    await phone.store.execute(editBook, { bookId: moonBook.id, fields });
+    await phone.store.executeCommand(editBook, { bookId: moonBook.id, fields });
     await phone.syncAfter();
     expect(phone.server.photos.has(`${hanaShelf.id}/${foxPhoto.id}`)).toBe(true);
   });

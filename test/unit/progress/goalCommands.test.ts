@@ -38,14 +38,16 @@ async function setUpStore(records: LocalRecordLists = {}) {
 describe('a new goal', () => {
   test('is refused while another is active', async () => {
     const { store } = await setUpStore({ goal: [buildJuneGoal()] });
-    await expect(store.execute(addGoal, NEW_GOAL)).rejects.toThrow('Hana already has a goal.');
+    await expect(store.executeCommand(addGoal, NEW_GOAL)).rejects.toThrow(
+      'Hana already has a goal.',
+    );
   });
 
   test('can follow an expired goal', async () => {
     const { store, getStatuses } = await setUpStore({
       goal: [buildJuneGoal({ deadline: '2026-06-14' })],
     });
-    await store.execute(addGoal, NEW_GOAL);
+    await store.executeCommand(addGoal, NEW_GOAL);
     expect(getStatuses()).toEqual(['7: active', '100: expired']);
   });
 
@@ -54,7 +56,7 @@ describe('a new goal', () => {
       goal: [buildJuneGoal({ target: 1, createdAt: toInstant('2026-06-15T19:33') })],
       reading: buildReadings(1, IN_JUNE),
     });
-    await store.execute(addGoal, NEW_GOAL);
+    await store.executeCommand(addGoal, NEW_GOAL);
     expect(getStatuses()).toEqual(['7: active', '1: achieved']);
   });
 
@@ -63,7 +65,9 @@ describe('a new goal', () => {
     ['deadline', '2026-06-14'],
   ])('is refused with the %s %s', async (field, date) => {
     const { store } = await setUpStore();
-    await expect(store.execute(addGoal, { ...NEW_GOAL, [field]: date })).rejects.toMatchObject({
+    await expect(
+      store.executeCommand(addGoal, { ...NEW_GOAL, [field]: date }),
+    ).rejects.toMatchObject({
       field,
     });
   });
@@ -75,21 +79,21 @@ describe('an expired goal', () => {
 
   test('becomes active when its deadline is extended', async () => {
     const { store, getStatuses } = await setUpStore({ goal: [goal] });
-    await store.execute(editGoal, { ...fields, deadline: '2026-06-15' });
+    await store.executeCommand(editGoal, { ...fields, deadline: '2026-06-15' });
     expect(getStatuses()).toEqual(['1: active']);
   });
 
   test('can be edited without a new deadline', async () => {
     const { store, getStatuses } = await setUpStore({ goal: [goal] });
-    await store.execute(editGoal, { ...fields, target: 2 });
+    await store.executeCommand(editGoal, { ...fields, target: 2 });
     expect(getStatuses()).toEqual(['2: expired']);
   });
 
   test('cannot start after its deadline', async () => {
     const { store } = await setUpStore({ goal: [goal] });
-    await expect(store.execute(editGoal, { ...fields, startDate: '2026-06-11' })).rejects.toThrow(
-      'The deadline can’t be before the start date.',
-    );
+    await expect(
+      store.executeCommand(editGoal, { ...fields, startDate: '2026-06-11' }),
+    ).rejects.toThrow('The deadline can’t be before the start date.');
   });
 
   test('becomes achieved when a reading is backdated into its period', async () => {
@@ -101,14 +105,16 @@ describe('an expired goal', () => {
       mood: null,
       comment: null,
     };
-    await store.execute(editReading, edit);
+    await store.executeCommand(editReading, edit);
     expect(getStatuses()).toEqual(['1: achieved']);
   });
 });
 
 test('Undo takes an achievement back', async () => {
   const { store, getStatuses } = await setUpStore({ goal: [buildJuneGoal({ target: 1 })] });
-  await store.execute(undoChanges, [await store.execute(logReading, { bookId: book.id })]);
+  await store.executeCommand(undoChanges, [
+    await store.executeCommand(logReading, { bookId: book.id }),
+  ]);
   expect(getStatuses()).toEqual(['1: active']);
 });
 
@@ -122,12 +128,14 @@ describe('milestones', () => {
     const { store, getMilestones } = await setUpStore({
       externalCount: [buildCountEntry(total, IN_JUNE)],
     });
-    expect(getMilestones(await store.execute(logReading, { bookId: book.id }))).toEqual(expected);
+    expect(getMilestones(await store.executeCommand(logReading, { bookId: book.id }))).toEqual(
+      expected,
+    );
   });
 
   test('an external count gives the highest hundred that it passes', async () => {
     const { store, getMilestones } = await setUpStore();
-    const command = await store.execute(addExternalCount, {
+    const command = await store.executeCommand(addExternalCount, {
       shelfId: shelf.id,
       bookId: null,
       readingCount: 340,
@@ -140,7 +148,7 @@ describe('milestones', () => {
       goal: [buildJuneGoal()],
       reading: buildReadings(99, IN_JUNE),
     });
-    expect(getMilestones(await store.execute(logReading, { bookId: book.id }))).toEqual([
+    expect(getMilestones(await store.executeCommand(logReading, { bookId: book.id }))).toEqual([
       'goal 100',
     ]);
   });
@@ -150,7 +158,7 @@ describe('milestones', () => {
       goal: [buildJuneGoal({ target: 1 })],
       reading: buildReadings(1, IN_JUNE),
     });
-    expect(getMilestones(await store.execute(logReading, { bookId: book.id }))).toEqual([]);
+    expect(getMilestones(await store.executeCommand(logReading, { bookId: book.id }))).toEqual([]);
   });
 
   test('a restored reading gives none', async () => {
@@ -159,7 +167,7 @@ describe('milestones', () => {
       goal: [buildJuneGoal({ target: 1 })],
       reading: [{ ...reading!, deleted: true }],
     });
-    const command = await store.execute(editReading, {
+    const command = await store.executeCommand(editReading, {
       readingId: reading!.id,
       mood: null,
       comment: null,
@@ -173,6 +181,6 @@ describe('milestones', () => {
       recordType: 'reading' as const,
       record,
     }));
-    expect(getMilestones(await store.execute(() => changes, null))).toEqual([]);
+    expect(getMilestones(await store.executeCommand(() => changes, null))).toEqual([]);
   });
 });

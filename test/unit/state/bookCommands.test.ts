@@ -33,13 +33,13 @@ describe('adding and editing', () => {
   test('a duplicate ISBN is refused', async () => {
     const { store } = await createStoreWithBooks([moonBook]);
     const input = buildAddInput({ title: 'Copy', isbn: moonBook.isbn });
-    await expect(store.execute(addBook, input)).rejects.toThrow('already has this ISBN');
+    await expect(store.executeCommand(addBook, input)).rejects.toThrow('already has this ISBN');
   });
 
   test('a book without an ISBN can be added twice', async () => {
     const { store, getLibrary } = await createStoreWithBooks([]);
-    await store.execute(addBook, buildAddInput({ title: 'Homemade' }));
-    await store.execute(addBook, buildAddInput({ title: 'Homemade' }));
+    await store.executeCommand(addBook, buildAddInput({ title: 'Homemade' }));
+    await store.executeCommand(addBook, buildAddInput({ title: 'Homemade' }));
     expect(listBooks(getLibrary(), shelfId)).toHaveLength(2);
   });
 
@@ -47,7 +47,7 @@ describe('adding and editing', () => {
     const { store, getLibrary } = await createStoreWithBooks([
       { ...moonBook, shelfId: renShelf.id },
     ]);
-    await store.execute(addBook, buildAddInput(moonBook, [renShelf.id]));
+    await store.executeCommand(addBook, buildAddInput(moonBook, [renShelf.id]));
     expect(listBooks(getLibrary(), renShelf.id)).toHaveLength(1);
   });
 
@@ -55,7 +55,7 @@ describe('adding and editing', () => {
     const otherBook = buildBook({ shelfId, title: 'Other' });
     const { store } = await createStoreWithBooks([moonBook, otherBook]);
     const input = { bookId: otherBook.id, fields: { isbn: moonBook.isbn } };
-    await expect(store.execute(editBook, input)).rejects.toThrow('Moon Slippers');
+    await expect(store.executeCommand(editBook, input)).rejects.toThrow('Moon Slippers');
   });
 });
 
@@ -65,14 +65,14 @@ describe('restoring', () => {
 
   test('a book whose ISBN is on the shelf again gives one book with all readings', async () => {
     const { store, getLibrary } = await createStoreWithBooks([moonBook, deletedCopy], readings);
-    await store.execute(restoreBook, deletedCopy.id);
+    await store.executeCommand(restoreBook, deletedCopy.id);
     const books = listBooks(getLibrary(), shelfId);
     expect(books.map((book) => getBookTotal(getLibrary(), book.id))).toEqual([2]);
   });
 
   test('a book that was restored into another leaves Recently Deleted', async () => {
     const { store, getLibrary } = await createStoreWithBooks([moonBook, deletedCopy], readings);
-    await store.execute(restoreBook, deletedCopy.id);
+    await store.executeCommand(restoreBook, deletedCopy.id);
     expect(listRecentlyDeletedBooks(getLibrary(), shelfId, new Date(2026, 0, 2))).toEqual([]);
   });
 
@@ -95,14 +95,14 @@ describe('custom order', () => {
 
   test('a new book goes first', async () => {
     const { store, getLibrary } = await createStoreWithBooks(buildOrderedBooks(1024));
-    await store.execute(addBook, buildAddInput({ title: 'New' }));
+    await store.executeCommand(addBook, buildAddInput({ title: 'New' }));
     expect(listTitlesInCustomOrder(getLibrary())).toEqual(['New', 'A', 'B', 'C']);
   });
 
   test('a move writes one book', async () => {
     const books = buildOrderedBooks(1024);
     const { store } = await createStoreWithBooks(books);
-    const { changes } = await store.execute(moveBookInOrder, {
+    const { changes } = await store.executeCommand(moveBookInOrder, {
       bookId: books[2].id,
       targetIndex: 1,
     });
@@ -115,14 +115,14 @@ describe('custom order', () => {
   ])('a book moves to index %i', async (targetIndex, expected) => {
     const books = buildOrderedBooks(1024);
     const { store, getLibrary } = await createStoreWithBooks(books);
-    await store.execute(moveBookInOrder, { bookId: books[1].id, targetIndex });
+    await store.executeCommand(moveBookInOrder, { bookId: books[1].id, targetIndex });
     expect(listTitlesInCustomOrder(getLibrary())).toEqual(expected);
   });
 
   test('a move into a gap that is used up renumbers the books', async () => {
     const books = buildOrderedBooks(1);
     const { store, getLibrary } = await createStoreWithBooks(books);
-    await store.execute(moveBookInOrder, { bookId: books[2].id, targetIndex: 1 });
+    await store.executeCommand(moveBookInOrder, { bookId: books[2].id, targetIndex: 1 });
     expect(listTitlesInCustomOrder(getLibrary())).toEqual(['A', 'C', 'B']);
   });
 });
@@ -134,24 +134,26 @@ describe('tags', () => {
   test('tags that differ in case or outer spaces are one tag', async () => {
     const { store } = await createStoreWithBooks([moonBook]);
     const input = buildAddInput({ title: 'New', tags: [' bedtime ', 'BEDTIME'] });
-    expect((await store.execute(addBook, input)).changes[0].record.tags).toEqual(['Bedtime']);
+    expect((await store.executeCommand(addBook, input)).changes[0].record.tags).toEqual([
+      'Bedtime',
+    ]);
   });
 
   test('renaming a tag to an existing one merges them', async () => {
     const { store, getLibrary } = await createStoreWithBooks([taggedBook]);
-    await store.execute(renameTag, { shelfIds, tag: 'Night', newTag: 'bedtime' });
+    await store.executeCommand(renameTag, { shelfIds, tag: 'Night', newTag: 'bedtime' });
     expect(listBooks(getLibrary(), shelfId)[0].tags).toEqual(['Bedtime']);
   });
 
   test('a tag can be renamed to another case', async () => {
     const { store, getLibrary } = await createStoreWithBooks([taggedBook]);
-    await store.execute(renameTag, { shelfIds, tag: 'Night', newTag: 'night' });
+    await store.executeCommand(renameTag, { shelfIds, tag: 'Night', newTag: 'night' });
     expect(listBooks(getLibrary(), shelfId)[0].tags).toEqual(['Bedtime', 'night']);
   });
 
   test('removing a tag keeps the others', async () => {
     const { store, getLibrary } = await createStoreWithBooks([taggedBook]);
-    await store.execute(removeTag, { shelfIds, tag: 'bedtime' });
+    await store.executeCommand(removeTag, { shelfIds, tag: 'bedtime' });
     expect(listBooks(getLibrary(), shelfId)[0].tags).toEqual(['Night']);
   });
 });
@@ -159,9 +161,9 @@ describe('tags', () => {
 describe('undoing an added book', () => {
   test('keeps it if it has gained a reading', async () => {
     const { store, getLibrary } = await createStoreWithBooks([]);
-    const result = await store.execute(addBook, buildAddInput({ title: 'Fox' }));
-    await store.execute(logReading, { bookId: result.changes[0].record.id });
-    await store.execute(undoChanges, [result]);
+    const result = await store.executeCommand(addBook, buildAddInput({ title: 'Fox' }));
+    await store.executeCommand(logReading, { bookId: result.changes[0].record.id });
+    await store.executeCommand(undoChanges, [result]);
     expect(listBooks(getLibrary(), shelfId)).toHaveLength(1);
   });
 

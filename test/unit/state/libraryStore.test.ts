@@ -25,7 +25,7 @@ test('an edit marks a synced record pending', async () => {
     ...records,
     book: [{ ...moonBook, pending: false }],
   });
-  await store.execute(editBook, { bookId, fields: { title: 'Edited' } });
+  await store.executeCommand(editBook, { bookId, fields: { title: 'Edited' } });
   expect(findRecord(getLibrary(), 'book', bookId).pending).toBe(true);
 });
 
@@ -34,13 +34,13 @@ test('an edit is later than the version that it was made from, despite a slow cl
     ...records,
     book: [{ ...moonBook, updatedAt: '2030-01-01T00:00:00.000Z' }],
   });
-  await store.execute(editBook, { bookId, fields: { title: 'Edited' } });
+  await store.executeCommand(editBook, { bookId, fields: { title: 'Edited' } });
   expect(findRecord(getLibrary(), 'book', bookId).updatedAt).toBe('2030-01-01T00:00:00.001Z');
 });
 
 test('a supporter’s write is refused', async () => {
   const { store } = await createTestStore(records, buildMemberDocuments('supporter'));
-  await expect(store.execute(logReading, { bookId })).rejects.toThrow('read-only');
+  await expect(store.executeCommand(logReading, { bookId })).rejects.toThrow('read-only');
 });
 
 test('a supporter sorts without writing to the shelf', async () => {
@@ -76,7 +76,7 @@ test.each(['2024-05-16', '2030-01-01'])(
   async (birthday) => {
     const { store } = await createTestStore(records);
     const input = { shelfId, name: 'Hana', accentColor: 'violet', birthday };
-    await expect(store.execute(editChild, input)).rejects.toThrow('May 15, 2024');
+    await expect(store.executeCommand(editChild, input)).rejects.toThrow('May 15, 2024');
   },
 );
 

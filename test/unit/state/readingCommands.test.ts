@@ -16,7 +16,7 @@ const withSibling = { bookId, siblingShelfIds: [renShelf.id] };
 
 test('"+1" writes one reading and no book', async () => {
   const { store } = await createTestStore(records);
-  const { changes } = await store.execute(logReading, { bookId });
+  const { changes } = await store.executeCommand(logReading, { bookId });
   expect(changes.map((change) => change.recordType)).toEqual(['reading']);
 });
 
@@ -25,20 +25,20 @@ test('a reading moves its book from Want to Read', async () => {
     ...records,
     book: [{ ...moonBook, list: 'want' }],
   });
-  await store.execute(logReading, { bookId });
+  await store.executeCommand(logReading, { bookId });
   expect(listBooks(getLibrary(), hanaShelf.id, 'read')).toHaveLength(1);
 });
 
 test('a future reading is refused', async () => {
   const { store, clock } = await createTestStore(records);
   const readAt = new Date(clock.now.getTime() + 60_000).toISOString();
-  await expect(store.execute(logReading, { bookId, readAt })).rejects.toThrow('future');
+  await expect(store.executeCommand(logReading, { bookId, readAt })).rejects.toThrow('future');
 });
 
 test('a reading on the local day before the birthday is refused', async () => {
   const { store } = await createTestStore(records);
   const readAt = new Date(2022, 0, 9, 23, 30).toISOString();
-  await expect(store.execute(logReading, { bookId, readAt })).rejects.toThrow('birthday');
+  await expect(store.executeCommand(logReading, { bookId, readAt })).rejects.toThrow('birthday');
 });
 
 test.each(['2026-11-01T06:30:00.000Z', '2026-11-01T07:30:00.000Z'])(
@@ -46,7 +46,7 @@ test.each(['2026-11-01T06:30:00.000Z', '2026-11-01T07:30:00.000Z'])(
   async (instant) => {
     const { store, clock, getLibrary } = await createTestStore(records);
     clock.now = new Date(instant);
-    await store.execute(logReading, { bookId });
+    await store.executeCommand(logReading, { bookId });
     expect(listReadings(getLibrary(), bookId)[0].readAt).toBe(instant);
   },
 );
@@ -54,7 +54,7 @@ test.each(['2026-11-01T06:30:00.000Z', '2026-11-01T07:30:00.000Z'])(
 test('a reading that is dated 3 minutes ahead is editable', async () => {
   const reading = buildReading({ bookId, readAt: new Date(2026, 5, 15, 19, 33).toISOString() });
   const { store, getLibrary } = await createTestStore({ ...records, reading: [reading] });
-  await store.execute(editReading, { readingId: reading.id, mood: 5, comment: null });
+  await store.executeCommand(editReading, { readingId: reading.id, mood: 5, comment: null });
   expect(listReadings(getLibrary(), bookId)).toMatchObject([{ mood: 5, readAt: reading.readAt }]);
 });
 
@@ -67,25 +67,25 @@ test.each([
     ...records,
     book: [moonBook, siblingBook],
   });
-  await store.execute(logReading, withSibling);
+  await store.executeCommand(logReading, withSibling);
   expect(getBookTotal(getLibrary(), siblingBook.id)).toBe(1);
 });
 
 test('the book is added for a sibling who lacks it', async () => {
   const { store, getLibrary } = await createTestStore(records);
-  await store.execute(logReading, withSibling);
+  await store.executeCommand(logReading, withSibling);
   expect(listBooks(getLibrary(), renShelf.id, 'read')).toMatchObject([{ title: moonBook.title }]);
 });
 
 test('undo removes the readings from both shelves', async () => {
   const { store, getLibrary } = await createTestStore(records);
-  await store.execute(undoChanges, [await store.execute(logReading, withSibling)]);
+  await store.executeCommand(undoChanges, [await store.executeCommand(logReading, withSibling)]);
   expect([hanaShelf, renShelf].map(({ id }) => getShelfTotal(getLibrary(), id))).toEqual([0, 0]);
 });
 
 test('a book that undo removed is not in Recently Deleted', async () => {
   const { store, clock, getLibrary } = await createTestStore(records);
-  await store.execute(undoChanges, [await store.execute(logReading, withSibling)]);
+  await store.executeCommand(undoChanges, [await store.executeCommand(logReading, withSibling)]);
   expect(listRecentlyDeletedBooks(getLibrary(), renShelf.id, clock.now)).toEqual([]);
 });
 
@@ -94,8 +94,8 @@ test('undo keeps a later edit of another field', async () => {
     ...records,
     book: [{ ...moonBook, list: 'want' }],
   });
-  const result = await store.execute(logReading, { bookId });
-  await store.execute(editBook, { bookId, fields: { title: 'Edited' } });
-  await store.execute(undoChanges, [result]);
+  const result = await store.executeCommand(logReading, { bookId });
+  await store.executeCommand(editBook, { bookId, fields: { title: 'Edited' } });
+  await store.executeCommand(undoChanges, [result]);
   expect(findRecord(getLibrary(), 'book', bookId)).toMatchObject({ list: 'want', title: 'Edited' });
 });

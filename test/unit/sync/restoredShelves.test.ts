@@ -26,7 +26,7 @@ function saveBackup(phone: TestPhone): string {
 
 async function restoreBackup(phone: TestPhone, text: string) {
   await phone.sync.runExclusively(() =>
-    phone.store.write((snapshot) => applyBackup(snapshot, readBackup(text), 'replace')),
+    phone.store.writeSnapshot((snapshot) => applyBackup(snapshot, readBackup(text), 'replace')),
   );
 }
 

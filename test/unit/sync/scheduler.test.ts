@@ -19,7 +19,7 @@ beforeEach(async () => {
   jest.spyOn(Math, 'random').mockReturnValue(1);
   server = createFakeServer();
   ({ owner, partner, bookId } = await createTestFamily(server));
-  stopScheduler = owner.sync.start();
+  stopScheduler = owner.sync.startScheduler();
   await advanceTime(0);
   runTimes = [];
   owner.httpClient.interceptors.request.use((request) => {

@@ -29,10 +29,6 @@ export async function createAccount(
   return parseResponse(await client.post('/accounts', request), newAccountSchema);
 }
 
-export async function fetchAccount(client: AxiosInstance): Promise<Schemas['Account']> {
-  return parseResponse(await client.get('/accounts/current'), accountSchema);
-}
-
 export async function renameAccount(
   client: AxiosInstance,
   request: Schemas['AccountRequest'],

@@ -10,6 +10,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
 interface ChipProps {
   label: string;
   onPress?: () => void;
@@ -42,7 +44,7 @@ export function Chip({
       <Text variant="chip" tone={tone} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
-      {count !== undefined && <Text variant="metadata">{count}</Text>}
+      {count !== undefined && <Text variant="metadata">{COUNT_FORMAT.format(count)}</Text>}
       {onRemove && <Icon icon={X} size={14} tone={tone} />}
     </View>
   );

@@ -13,7 +13,13 @@ export function Statistic({ value, label, align = 'left' }: StatisticProps): Rea
   const textAlign = align === 'center' ? 'center' : undefined;
   return (
     <View accessible style={styles.statistic}>
-      <Text variant="heading" align={textAlign} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="heading"
+        align={textAlign}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.25}
+        adjustsFontSizeToFit
+      >
         {value}
       </Text>
       <Text variant="secondary" align={textAlign} maxFontSizeMultiplier={1.5}>

@@ -23,10 +23,6 @@ export async function updateSettings(
   await page.evaluate((values) => window.preview.updateSettings(values), settings);
 }
 
-export async function setPhoneTime(page: Page, now: Date): Promise<void> {
-  await updateSettings(page, { clockOffsetMs: now.getTime() - Date.now() });
-}
-
 /** Opens `url` like a link tapped in a message, while the app runs. */
 export async function openUrl(page: Page, url: string): Promise<void> {
   await page.evaluate((value) => window.preview.openUrl(value), url);

@@ -6,7 +6,7 @@ import { parseCalendarDate, toCalendarDate } from '../calendarDate';
 import type { ImportDraft } from '../csv/importDraft';
 import type { ImportTime } from '../csv/importFile';
 import { planImport, type PlannedItem } from '../csv/planImport';
-import { discardBook, DISCARDED_RECORD_TIME,isDiscardedRecord } from '../discardedRecords';
+import { discardBook, DISCARDED_RECORD_TIME, isDiscardedRecord } from '../discardedRecords';
 import { listGoals } from '../goals/goalProgress';
 import { findRecord } from '../library/library';
 import { listBooks } from '../library/queries';

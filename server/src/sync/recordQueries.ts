@@ -37,7 +37,9 @@ export function getShelfIdColumn(recordType: RecordType): PgColumn {
 
 /** Binds `values` as one array. Drizzle's `inArray` binds a parameter for each value. */
 export function isAnyOf(column: PgColumn, values: string[]): SQL {
-  return sql`${column} = any(${sql.param(values)})`;
+  // The subquery hides the values from the planner, which would estimate each of them in turn.
+  const arrayType = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any((select ${sql.param([...new Set(values)])}::${arrayType})::${arrayType})`;
 }
 
 function getColumnName(fieldName: string): string {
@@ -100,7 +102,7 @@ export async function selectVersions<Type extends RecordType>(
 export async function upsertVersions(
   transaction: Queryable,
   recordType: Exclude<RecordType, 'shelf'>,
-  versions: (StoredVersion<object> & { revision: number })[],
+  versions: (StoredVersion<object> & { revision: number; isFirstVersion: boolean })[],
 ): Promise<void> {
   if (versions.length === 0) return;
   const { insert, definitions, onConflict } = statementParts[recordType];
@@ -112,8 +114,12 @@ export async function upsertVersions(
       ...record,
     })),
   );
+  // A plain insert is faster. If another shelf inserted an id concurrently, it fails as well.
+  const conflictClause = versions.every(({ isFirstVersion }) => isFirstVersion)
+    ? sql``
+    : onConflict;
   const { rowCount } = await transaction.execute(
-    sql`${insert} select * from json_to_recordset(${rows}) as sent(${definitions}) ${onConflict}`,
+    sql`${insert} select * from json_to_recordset(${rows}) as sent(${definitions}) ${conflictClause}`,
   );
   if (rowCount !== versions.length) {
     // The retry of this request finds the other shelf's row and rejects the record.

@@ -1,4 +1,4 @@
-import { and, eq, gt, not, sql } from 'drizzle-orm';
+import { and, gt, not, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database/connection.js';
 import type { Role } from '../sharing/roles.js';
@@ -83,10 +83,11 @@ async function findLiveBookIds(
   bookIds: string[],
 ): Promise<Set<string>> {
   if (bookIds.length === 0) return new Set();
-  const { rows } = await transaction.execute<{ id: string }>(sql`
-    select id from ${books}
-    where ${isAnyOf(books.id, bookIds)} and ${eq(books.shelfId, shelfId)} and not deleted`);
-  return new Set(rows.map(({ id }) => id));
+  // Comparing the shelf here keeps the planner from scanning the whole shelf for the ids.
+  const { rows } = await transaction.execute<{ id: string; shelfId: string }>(sql`
+    select id, shelf_id as "shelfId" from ${books}
+    where ${isAnyOf(books.id, bookIds)} and not deleted`);
+  return new Set(rows.filter((row) => row.shelfId === shelfId).map(({ id }) => id));
 }
 
 /** The added millisecond makes the restored version win over the deletion everywhere. */

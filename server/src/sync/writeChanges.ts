@@ -37,6 +37,7 @@ export interface WriteResult {
 interface NewVersion extends StoredVersion<RecordsByType[RecordType]> {
   recordType: RecordType;
   revision: number;
+  isFirstVersion: boolean;
 }
 
 async function storeVersions(
@@ -87,7 +88,8 @@ export async function writeChanges(
   for (const recordType of RECORD_TYPES) {
     for (const { record, writerSessionId } of draft[recordType].listNewVersions()) {
       const isSent = sentKeys.has(getChangeKey(createChange(recordType, record)));
-      const version = { recordType, record, shelfId, writerSessionId, revision: 0 };
+      const isFirstVersion = draft[recordType].getStored(record.id) === undefined;
+      const version = { recordType, record, shelfId, writerSessionId, isFirstVersion, revision: 0 };
       (isSent ? sentVersions : otherVersions).push(version);
     }
   }

@@ -4,7 +4,10 @@ import type { Instant, Reading } from './records';
 
 /** The readings counted elsewhere for a book or a shelf: the specification's `externalOffset`. */
 export function getExternalTotal(library: Library, parentId: string): number {
-  return listExternalCounts(library, parentId).reduce((sum, entry) => sum + entry.readingCount, 0);
+  const entries = listExternalCounts(library, parentId);
+  // Most books have none, and this runs for each book after each reading.
+  if (entries.length === 0) return 0;
+  return entries.reduce((sum, entry) => sum + entry.readingCount, 0);
 }
 
 export function getBookTotal(library: Library, bookId: string): number {

@@ -2,6 +2,7 @@ const NON_ASCII = /[^ -~]/;
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+const PLAIN_WORDS = /^[a-z0-9]+(?: [a-z0-9]+)*$/;
 const APOSTROPHES = /['‘’ʼ`´]/g;
 const SEPARATORS = /[^\p{L}\p{N}\p{M}]+/gu;
 
@@ -20,5 +21,8 @@ export function foldText(text: string): string {
 
 /** Folds `text` and reduces it to words separated by one space. The server does the same. */
 export function normalizeSearchText(text: string): string {
-  return foldText(text).replace(APOSTROPHES, '').replace(SEPARATORS, ' ').trim();
+  const foldedText = foldText(text);
+  // The Unicode patterns are slow without a JIT, and most titles do not need them.
+  if (PLAIN_WORDS.test(foldedText)) return foldedText;
+  return foldedText.replace(APOSTROPHES, '').replace(SEPARATORS, ' ').trim();
 }

@@ -13,15 +13,11 @@ export function listReadingsInRange(
   { start, end }: InstantRange,
 ): Reading[] {
   const bookIds = new Set(books.map((book) => book.id));
-  // A failed lookup compares no characters, and most readings are of the requested books.
-  const otherBookIds = new Set(
-    [...library.readingsByBookId.keys()].filter((id) => !bookIds.has(id)),
-  );
   const isIncluded = (reading: Reading): boolean =>
     reading.readAt >= start &&
     reading.readAt <= end &&
     !reading.deleted &&
-    !otherBookIds.has(reading.bookId);
+    bookIds.has(reading.bookId);
   const buckets = [...library.tables.reading.values()];
   return new Array<Reading>().concat(...buckets.map((bucket) => bucket.filter(isIncluded)));
 }

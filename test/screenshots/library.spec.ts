@@ -52,6 +52,7 @@ test('book detail', async ({ openPhone }) => {
   await pressButton(page, new RegExp(`^${MOON}`));
   await captureScreen(page, 'library/book-detail');
   await pressButton(page, 'Log reading');
+  await page.getByRole('button', { name: 'Save reading' }).hover();
   await page.getByRole('radio', { name: 'Loved it' }).click();
   await page.getByRole('textbox', { name: 'Comment' }).fill('Asked for it twice in a row.');
   await captureScreen(page, 'library/log-sheet');

@@ -1,10 +1,12 @@
 import type { ExecutedCommand } from '../commands/undoChanges';
+import { toInstantRange } from '../dateRange';
 import { findRecord, type Library } from '../library/library';
 import { findChildShelf } from '../library/queries';
 import { findShelfId } from '../library/shelfRecords';
 import type { Child } from '../records';
 import { getShelfTotal } from '../totals';
-import { getGoalProgress, listGoals } from './goalProgress';
+import { listGoals } from './goalProgress';
+import { getShelfActivity } from './shelfActivity';
 
 const MILESTONE_INTERVAL = 100;
 
@@ -27,37 +29,49 @@ function listShelvesWithOneNewRecord(command: ExecutedCommand, library: Library)
   return [...counts].filter(([, count]) => count === 1).map(([shelfId]) => shelfId);
 }
 
-function findReachedTarget(
-  previous: Library,
-  next: Library,
-  shelfId: string,
-  now: Date,
-): number | null {
-  const [goal] = listGoals(next, shelfId);
-  const isReached =
-    goal !== undefined &&
-    getGoalProgress(next, shelfId, goal, now).status === 'achieved' &&
-    getGoalProgress(previous, shelfId, goal, now).status !== 'achieved';
-  return isReached ? goal.target : null;
+/** A shelf before and after a command. */
+interface ShelfChange {
+  shelfId: string;
+  previous: Library;
+  next: Library;
+  previousTotal: number;
+  nextTotal: number;
 }
 
-function findReachedTotal(previous: Library, next: Library, shelfId: string): number | null {
-  const total = getShelfTotal(next, shelfId);
-  const milestoneTotal = total - (total % MILESTONE_INTERVAL);
-  return milestoneTotal > getShelfTotal(previous, shelfId) ? milestoneTotal : null;
+/** This runs after every "+1", so the totals rule out most cases before the readings are scanned. */
+function findReachedTarget(change: ShelfChange): number | null {
+  const { shelfId, previous, next, previousTotal, nextTotal } = change;
+  const [goal] = listGoals(next, shelfId);
+  if (!goal || nextTotal < goal.target) return null;
+  const range = toInstantRange({ startDate: goal.startDate, endDate: goal.deadline });
+  const surplus = getShelfActivity(next, shelfId, range).total - goal.target;
+  if (surplus < 0 || surplus >= nextTotal - previousTotal) return null;
+  return getShelfActivity(previous, shelfId, range).total < goal.target ? goal.target : null;
+}
+
+function findReachedTotal({ previousTotal, nextTotal }: ShelfChange): number | null {
+  const milestoneTotal = nextTotal - (nextTotal % MILESTONE_INTERVAL);
+  return milestoneTotal > previousTotal ? milestoneTotal : null;
 }
 
 /**
  * Lists what the new readings or external counts of `command` reached, at most one milestone for
  * each child. `library` is the result of the command.
  */
-export function listMilestones(command: ExecutedCommand, library: Library, now: Date): Milestone[] {
+export function listMilestones(command: ExecutedCommand, library: Library): Milestone[] {
   return listShelvesWithOneNewRecord(command, library).flatMap((shelfId): Milestone[] => {
     const child = findChildShelf(library, shelfId)?.child;
     if (!child) return [];
-    const target = findReachedTarget(command.previousLibrary, library, shelfId, now);
+    const change = {
+      shelfId,
+      previous: command.previousLibrary,
+      next: library,
+      previousTotal: getShelfTotal(command.previousLibrary, shelfId),
+      nextTotal: getShelfTotal(library, shelfId),
+    };
+    const target = findReachedTarget(change);
     if (target !== null) return [{ kind: 'goal', child, readingCount: target }];
-    const total = findReachedTotal(command.previousLibrary, library, shelfId);
+    const total = findReachedTotal(change);
     return total === null ? [] : [{ kind: 'total', child, readingCount: total }];
   });
 }

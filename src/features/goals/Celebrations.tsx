@@ -22,7 +22,7 @@ export function Celebrations(): ReactElement | null {
   useEffect(
     () =>
       store.subscribeToCommands((command) => {
-        const reached = listMilestones(command, store.getState().library, services.getNow());
+        const reached = listMilestones(command, store.getState().library);
         if (reached.length > 0) {
           services.haptics.playSuccess();
           setMilestones(reached);

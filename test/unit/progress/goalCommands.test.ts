@@ -29,7 +29,7 @@ async function setUpStore(records: LocalRecordLists = {}) {
         ({ goal, status }) => `${goal.target}: ${status}`,
       ),
     getMilestones: (command: ExecutedCommand) =>
-      listMilestones(command, getLibrary(), clock.now).map(
+      listMilestones(command, getLibrary()).map(
         ({ kind, readingCount }) => `${kind} ${readingCount}`,
       ),
   };

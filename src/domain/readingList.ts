@@ -46,16 +46,18 @@ export function getPresetRange(preset: DateRangePreset, today: Date): DateRange 
 }
 
 /**
- * Packs each reading's time, in whole seconds, and its index into one number, newest first. A typed
+ * Orders by whole seconds. Each row's time and index are packed into one number, because a typed
  * array sorts in the engine, without a JavaScript call per comparison.
  */
-function createSortedKeys(readings: readonly Reading[]): Float64Array {
-  const keys = new Float64Array(readings.length);
-  for (let index = 0; index < readings.length; index += 1) {
-    const seconds = Math.floor(Date.parse((readings[index] as Reading).readAt) / 1000);
-    keys[index] = seconds * readings.length + index;
-  }
-  return keys.sort().reverse();
+function sortNewestFirst(rows: readonly ReadingRow[]): ReadingRow[] {
+  const rowCount = rows.length;
+  const keys = new Float64Array(rowCount);
+  rows.forEach(({ reading }, index) => {
+    keys[index] = Math.floor(Date.parse(reading.readAt) / 1000) * rowCount + index;
+  });
+  keys.sort().reverse();
+  // The remainder is negative for a time before 1970, and `at` counts that from the end.
+  return rows.map((_, index) => rows.at((keys[index] as number) % rowCount) as ReadingRow);
 }
 
 /** Lists the readings of the books on both lists, newest first. */
@@ -66,13 +68,11 @@ export function listReadingRows(
 ): ReadingRow[] {
   const books = listBooks(library, shelfId);
   const booksById = new Map(books.map((book) => [book.id, book]));
-  const readings = listReadingsInRange(library, books, toInstantRange(dateRange));
-  const keys = createSortedKeys(readings);
-  return readings.map((_, index) => {
-    // The remainder is negative for a time before 1970, and `at` counts that from the end.
-    const reading = readings.at((keys[index] as number) % readings.length) as Reading;
-    return { reading, book: booksById.get(reading.bookId) as Book };
-  });
+  const rows = listReadingsInRange(library, books, toInstantRange(dateRange)).map((reading) => ({
+    reading,
+    book: booksById.get(reading.bookId) as Book,
+  }));
+  return sortNewestFirst(rows);
 }
 
 /** Lists each book of `rows` once, most read first. Ties keep the order of `rows`. */

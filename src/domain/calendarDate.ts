@@ -12,3 +12,8 @@ export function toCalendarDate(time: Date | Instant): CalendarDate {
 export function parseCalendarDate(date: CalendarDate): Date {
   return parseISO(date);
 }
+
+/** An IANA name, such as "Asia/Tokyo". */
+export function getPhoneTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

@@ -1,3 +1,4 @@
+import { getPhoneTimeZone } from '@/domain/calendarDate';
 import {
   addChild,
   type ChildFields,
@@ -36,7 +37,7 @@ export async function addAndSelectChild(
   store: LibraryStore,
   fields: ChildFields,
 ): Promise<boolean> {
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const timeZone = getPhoneTimeZone();
   const { changes, isSaved } = await store.executeCommand(addChild, { ...fields, timeZone });
   const shelf = changes.find((change) => change.recordType === 'shelf');
   return shelf ? selectShelf(store, shelf.record.id) : isSaved;

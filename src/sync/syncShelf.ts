@@ -11,6 +11,7 @@ import {
   resetShelf,
   updateConnection,
 } from './shelfConnections';
+import { updateShelfTimeZone } from './shelfTimeZone';
 import { replaceWithServerCopy, type ShelfRun, transferShelf } from './transferShelf';
 
 function removeWithNotice(snapshot: Snapshot, run: ShelfRun, kind: ShelfNoticeKind): Snapshot {
@@ -59,6 +60,7 @@ async function transferByRole(run: ShelfRun): Promise<void> {
   if (role === 'supporter' && listPendingChanges(snapshot.library, run.shelfId).length > 0) {
     return replaceWithServerCopy(run);
   }
+  if (role === 'owner') await updateShelfTimeZone(run);
   const isCreation = role === 'owner' && cursor === null && run.summary === undefined;
   if (!isCreation || (await prepareCreation(run))) await transferShelf(run);
 }

@@ -12,10 +12,15 @@ import type { RecordChange } from '../recordChange';
 import type { BaseRecord, Instant, RecordType } from '../records';
 import { RuleError } from '../RuleError';
 
+/** The earliest `updatedAt` that wins over `previous`. It loses to any later edit. */
+export function getEarliestUpdatedAt(previous: BaseRecord): Instant {
+  return new Date(Date.parse(previous.updatedAt) + 1).toISOString();
+}
+
 /** An edit is always later than the version that it was made from, whatever the clock says. */
-export function getNextUpdatedAt(previous: BaseRecord, now: Date): Instant {
-  const earliestTime = Date.parse(previous.updatedAt) + 1;
-  return new Date(Math.max(now.getTime(), earliestTime)).toISOString();
+function getNextUpdatedAt(previous: BaseRecord, now: Date): Instant {
+  const time = now.toISOString();
+  return time > previous.updatedAt ? time : getEarliestUpdatedAt(previous);
 }
 
 /** From this many changes on, indexing a table is faster than scanning a bucket for each change. */

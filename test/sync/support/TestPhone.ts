@@ -10,6 +10,7 @@ import {
 
 import { createHttpClient } from '@/api/httpClient';
 import { type AssignableRole, createInvite } from '@/api/sharing';
+import { getPhoneTimeZone } from '@/domain/calendarDate';
 import { addBook, type BookFields } from '@/domain/commands/bookCommands';
 import { addChild } from '@/domain/commands/childCommands';
 import { logReading, type ReadingInput } from '@/domain/commands/readingCommands';
@@ -18,7 +19,9 @@ import { type Library, type LocalRecordLists, updateLibrary } from '@/domain/lib
 import { listBooks, listChildShelves, listReadings } from '@/domain/library/queries';
 import type { Book, Reading } from '@/domain/records';
 import { createLibraryStore, type LibraryStore } from '@/state/libraryStore';
+import { recoverStorage } from '@/state/recoverStorage';
 import { accountDocument } from '@/state/sharingDocuments';
+import { loadSnapshot } from '@/storage/loadSnapshot';
 import { EMPTY_SNAPSHOT, readDocument, type Snapshot } from '@/storage/snapshot';
 import { type SyncNotice, syncNoticesDocument } from '@/sync/notices';
 import { createSyncService, type SyncService } from '@/sync/syncService';
@@ -81,6 +84,15 @@ export class TestPhone {
     this.launch(await loadStoredSnapshot(this.services.storage));
   }
 
+  /** Corrupts one storage value, continues with the readable ones and restarts. */
+  async recoverFromCorruptValue(key: string): Promise<void> {
+    await this.services.storage.setMany({ [key]: '[{"id' });
+    const result = await loadSnapshot(this.services.storage);
+    if (result.status !== 'corrupt') throw new Error(`The load status is ${result.status}.`);
+    await recoverStorage(this.services, result);
+    await this.restart();
+  }
+
   get snapshot(): Snapshot {
     return this.store.getState();
   }
@@ -126,7 +138,8 @@ export class TestPhone {
 
   /** Returns the shelf id. */
   async addChild(name: string): Promise<string> {
-    const fields = { name, birthday: null, accentColor: 'violet', timeZone: 'UTC' } as const;
+    const timeZone = getPhoneTimeZone();
+    const fields = { name, birthday: null, accentColor: 'violet', timeZone } as const;
     return (await this.store.executeCommand(addChild, fields)).changes[1].record.id;
   }
 

@@ -1,44 +1,43 @@
 import { v4 as createUuid } from 'uuid';
 
-import { rebuildMissingBooks, rebuildMissingParents } from '@/domain/library/rebuildMissingParents';
 import type { Services } from '@/services/Services';
 import type { CorruptStorage } from '@/storage/loadSnapshot';
 import { quarantineUnreadableValues } from '@/storage/recovery';
-import { readDocument, updateDocument } from '@/storage/snapshot';
+import { type Snapshot, updateDocument } from '@/storage/snapshot';
 
-import { shelfConnectionsDocument } from './sharingDocuments';
+import { addPlaceholders } from './placeholders';
+import {
+  excludedShelfIdsDocument,
+  listUnsharedChildShelves,
+  shelfConnectionsDocument,
+} from './sharingDocuments';
 
-/**
- * Makes a corrupt storage loadable with its readable values. Cursors are reset, so that sync
- * downloads the unreadable records of shared shelves again.
- */
+/** Makes sync download the unreadable records of shared shelves again. */
+function resetCursors(snapshot: Snapshot): Snapshot {
+  return updateDocument(snapshot, shelfConnectionsDocument, (connections) =>
+    Object.fromEntries(
+      Object.entries(connections).map(([id, connection]) => [id, { ...connection, cursor: null }]),
+    ),
+  );
+}
+
+/** The list may be the unreadable value, and a placeholder shelf may hold an excluded child's data. */
+function excludeUnsharedShelves(snapshot: Snapshot): Snapshot {
+  const shelfIds = listUnsharedChildShelves(snapshot).map(({ shelf }) => shelf.id);
+  return updateDocument(snapshot, excludedShelfIdsDocument, () => shelfIds);
+}
+
+/** Makes a corrupt storage loadable with its readable values. */
 export function recoverStorage(
   services: Pick<Services, 'storage' | 'getNow'>,
   corruptStorage: CorruptStorage,
 ): Promise<void> {
-  const { readableSnapshot } = corruptStorage;
-  const { documents } = readableSnapshot;
-  // Sync returns the books of a shared shelf, and a placeholder could put one on the wrong shelf.
-  const hasSharedShelves =
-    Object.keys(readDocument(readableSnapshot, shelfConnectionsDocument)).length > 0;
-  const library = hasSharedShelves
-    ? readableSnapshot.library
-    : rebuildMissingBooks(readableSnapshot.library, createUuid);
-  const repairedSnapshot = updateDocument(
-    { library: rebuildMissingParents(library, createUuid), documents },
-    shelfConnectionsDocument,
-    (connections) =>
-      Object.fromEntries(
-        Object.entries(connections).map(([id, connection]) => [
-          id,
-          { ...connection, cursor: null },
-        ]),
-      ),
-  );
+  const { library, documents } = corruptStorage.readableSnapshot;
+  const snapshot = { library: addPlaceholders(library, createUuid), documents };
   return quarantineUnreadableValues(
     services.storage,
     corruptStorage,
-    repairedSnapshot,
+    excludeUnsharedShelves(resetCursors(snapshot)),
     services.getNow(),
   );
 }

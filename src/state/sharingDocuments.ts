@@ -1,3 +1,4 @@
+import { type ChildShelf, listChildShelves } from '@/domain/library/queries';
 import type { Instant, Role } from '@/domain/records';
 import { readDocument, type Snapshot, type StoredDocument } from '@/storage/snapshot';
 
@@ -56,4 +57,10 @@ export function isShelfSynced(snapshot: Snapshot, shelfId: string): boolean {
   const connection = readDocument(snapshot, shelfConnectionsDocument)[shelfId];
   if (!connection || connection.isMembershipMissing) return false;
   return connection.accountId === readDocument(snapshot, accountDocument)?.userId;
+}
+
+/** The children who exist only on this phone. Signing in asks which of them to upload. */
+export function listUnsharedChildShelves(snapshot: Snapshot): ChildShelf[] {
+  const connections = readDocument(snapshot, shelfConnectionsDocument);
+  return listChildShelves(snapshot.library).filter(({ shelf }) => !connections[shelf.id]);
 }

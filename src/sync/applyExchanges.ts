@@ -1,4 +1,5 @@
 import type { SyncResponse } from '@/api/sync';
+import { getEarliestUpdatedAt } from '@/domain/commands/applyChanges';
 import { findRecord, type Library } from '@/domain/library/library';
 import { findFinalBookId } from '@/domain/library/mergeChain';
 import type { RecordChange } from '@/domain/recordChange';
@@ -13,12 +14,21 @@ export interface Exchange {
 
 type BookEntryChange = RecordChange<'reading' | 'externalCount'>;
 
-function isBlockedByLocalEdit(library: Library, { recordType, record }: RecordChange): boolean {
-  if (!findRecord(library, recordType, record.id)?.pending) return false;
-  // A shelf that storage recovery gave a placeholder child is one that the server never accepts.
-  return (
-    recordType !== 'shelf' || findRecord(library, 'shelf', record.id)?.childId === record.childId
-  );
+/** Only storage recovery gives a shelf or book another parent, which the server never accepts. */
+function hasOtherLocalParent(library: Library, { recordType, record }: RecordChange): boolean {
+  switch (recordType) {
+    case 'shelf':
+      return findRecord(library, 'shelf', record.id)?.childId !== record.childId;
+    case 'book':
+      return findRecord(library, 'book', record.id)?.shelfId !== record.shelfId;
+    default:
+      return false;
+  }
+}
+
+function isBlockedByLocalEdit(library: Library, change: RecordChange): boolean {
+  const isPending = findRecord(library, change.recordType, change.record.id)?.pending ?? false;
+  return isPending && !hasOtherLocalParent(library, change);
 }
 
 /** The server's version of each record that the exchanges settled or received. */
@@ -87,8 +97,7 @@ function listRestoredBooks(
     const book = findRecord(library, 'book', bookId);
     if (!book?.deleted || book.mergedIntoBookId !== null) return [];
     if (!book.pending && !idsWithUnsentEntries.has(bookId)) return [];
-    // One millisecond beats the deletion, but no edit that another phone made since.
-    const updatedAt = new Date(Date.parse(book.updatedAt) + 1).toISOString();
+    const updatedAt = getEarliestUpdatedAt(book);
     return { recordType: 'book', record: { ...book, deleted: false, updatedAt } };
   });
 }

@@ -28,12 +28,6 @@ export function listSyncedShelfIds(snapshot: Snapshot): string[] {
   );
 }
 
-/** The children who exist only on this phone. Signing in asks which of them to upload. */
-export function listUnsharedChildShelves(snapshot: Snapshot): ChildShelf[] {
-  const connections = readDocument(snapshot, shelfConnectionsDocument);
-  return listChildShelves(snapshot.library).filter(({ shelf }) => !connections[shelf.id]);
-}
-
 /** Empty when signed out. */
 export function listPausedShelves(snapshot: Snapshot): PausedShelf[] {
   const account = readDocument(snapshot, accountDocument);

@@ -6,6 +6,7 @@ import { RECORD_TYPES } from '@/domain/records';
 import { selectedShelfIdDocument } from '@/state/preferences';
 import {
   excludedShelfIdsDocument,
+  listUnsharedChildShelves,
   type ShelfConnection,
   shelfConnectionsDocument,
 } from '@/state/sharingDocuments';
@@ -13,7 +14,6 @@ import { removeShelf } from '@/state/shelfActions';
 import { readDocument, type Snapshot, updateDocument } from '@/storage/snapshot';
 
 import { listPendingChanges, type LocalChange, storeChanges } from './localChanges';
-import { listUnsharedChildShelves } from './selectors';
 
 export function findConnection(snapshot: Snapshot, shelfId: string): ShelfConnection | undefined {
   return readDocument(snapshot, shelfConnectionsDocument)[shelfId];

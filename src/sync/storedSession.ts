@@ -1,11 +1,14 @@
 import { formatCode } from '@/domain/codes';
 import type { TokenStore } from '@/services/TokenStore';
 import type { LibraryStore } from '@/state/libraryStore';
-import { accountDocument, excludedShelfIdsDocument } from '@/state/sharingDocuments';
+import {
+  accountDocument,
+  excludedShelfIdsDocument,
+  listUnsharedChildShelves,
+} from '@/state/sharingDocuments';
 import { readDocument, updateDocument } from '@/storage/snapshot';
 
 import { syncNoticesDocument } from './notices';
-import { listUnsharedChildShelves } from './selectors';
 
 export interface SessionStorage {
   store: LibraryStore;

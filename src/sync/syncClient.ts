@@ -4,8 +4,9 @@ import { createStore } from 'zustand/vanilla';
 import { ApiError, hasErrorCode, NetworkError } from '@/api/errors';
 import { fetchShelves } from '@/api/sync';
 import { createTaskQueue } from '@/domain/createTaskQueue';
+import { removeEmptyPlaceholderShelves } from '@/state/placeholders';
 import { accountDocument } from '@/state/sharingDocuments';
-import { readDocument } from '@/storage/snapshot';
+import { readDocument, type Snapshot } from '@/storage/snapshot';
 
 import { isCurrentVersion, MAX_PAGE_RECORD_COUNT } from './localChanges';
 import { createMemberNameRefresher } from './memberNames';
@@ -63,11 +64,15 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
     isSessionChecked = true;
   }
 
+  async function writeIfChanged(update: (snapshot: Snapshot) => Snapshot): Promise<void> {
+    const snapshot = store.getState();
+    const next = update(snapshot);
+    if (next !== snapshot) await store.writeSnapshot(() => next);
+  }
+
   async function syncAllShelves(accountId: string, signal: AbortSignal): Promise<void> {
     const summaries = await fetchShelves(httpClient, signal);
-    const snapshot = store.getState();
-    const connectedSnapshot = connectShelves(snapshot, accountId, summaries);
-    if (connectedSnapshot !== snapshot) await store.writeSnapshot(() => connectedSnapshot);
+    await writeIfChanged((snapshot) => connectShelves(snapshot, accountId, summaries));
 
     let shelfError: ApiError | undefined;
     for (const shelfId of listSyncedShelfIds(store.getState())) {
@@ -87,6 +92,7 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
       }
     }
     uploadLimit.recordCount = MAX_PAGE_RECORD_COUNT;
+    await writeIfChanged(removeEmptyPlaceholderShelves);
     if (shelfError) throw shelfError;
     for (const shelfId of listSyncedShelfIds(store.getState())) {
       await memberNames.refreshIfStale(shelfId, signal);

@@ -5,6 +5,7 @@ import { createBackupLibrary, restoreLibrary } from '@/domain/backup/restoreLibr
 import { serializeBackup } from '@/domain/backup/serializeBackup';
 import { findRecord, type Library } from '@/domain/library/library';
 import { findChildShelf, listChildShelves } from '@/domain/library/queries';
+import { erasePlaceholderBooks, removeEmptyPlaceholderShelves } from '@/state/placeholders';
 import {
   accountDocument,
   excludedShelfIdsDocument,
@@ -110,7 +111,9 @@ export function applyBackup(snapshot: Snapshot, backup: Backup, mode: RestoreMod
   const readOnlyShelfIds = new Set(
     Object.keys(connections).filter((shelfId) => connections[shelfId]?.role === 'supporter'),
   );
-  const library = restoreLibrary(snapshot.library, backup.library, {
+  // A placeholder's readings may be unsent changes of a shared shelf, so they stay as orphans.
+  const phoneLibrary = erasePlaceholderBooks(snapshot.library, keptShelfIds);
+  const library = restoreLibrary(phoneLibrary, backup.library, {
     keptShelfIds,
     readOnlyShelfIds,
   });
@@ -123,7 +126,9 @@ export function applyBackup(snapshot: Snapshot, backup: Backup, mode: RestoreMod
     shelfConnectionsDocument,
     () => connections,
   );
-  return updateDocument(next, excludedShelfIdsDocument, (shelfIds) => [
-    ...new Set([...shelfIds, ...addedUnsharedIds]),
-  ]);
+  return updateDocument(
+    removeEmptyPlaceholderShelves(next),
+    excludedShelfIdsDocument,
+    (shelfIds) => [...new Set([...shelfIds, ...addedUnsharedIds])],
+  );
 }

@@ -2,8 +2,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { type ChildShelf, listChildShelves } from '@/domain/library/queries';
 import { useLibraryState } from '@/state/hooks';
+import { listUnsharedChildShelves } from '@/state/sharingDocuments';
 import type { Snapshot } from '@/storage/snapshot';
-import { listSyncedShelfIds, listUnsharedChildShelves } from '@/sync/selectors';
+import { listSyncedShelfIds } from '@/sync/selectors';
 
 /** The children who exist only on this phone. */
 export function useUnsharedChildShelves(): readonly ChildShelf[] {

@@ -114,8 +114,8 @@ describe('recovery from a corrupt book value', () => {
     expect(countVisibleRecords(library)).toEqual({ childCount, bookCount: 1, readingCount: 1 });
   });
 
-  test('leaves the book of a shared shelf to sync', async () => {
+  test('shows the book’s readings on a shared shelf', async () => {
     const { library } = await loadStoredSnapshot(await recoverEntries({ [bookKey]: '[{"id' }));
-    expect(countVisibleRecords(library).bookCount).toBe(0);
+    expect(countVisibleRecords(library).readingCount).toBe(1);
   });
 });

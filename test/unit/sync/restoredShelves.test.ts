@@ -1,7 +1,5 @@
 import { applyBackup, exportBackup, readBackup } from '@/features/backup/backupSnapshot';
-import { recoverStorage } from '@/state/recoverStorage';
 import { changeSortMode, deleteChild } from '@/state/shelfActions';
-import { loadSnapshot } from '@/storage/loadSnapshot';
 import { listSyncedShelfIds } from '@/sync/selectors';
 
 import { createFakeServer, type FakeServer } from '../../../dev/fakeServer/createFakeServer';
@@ -28,12 +26,6 @@ async function restoreBackup(phone: TestPhone, text: string) {
   await phone.sync.runExclusively(() =>
     phone.store.writeSnapshot((snapshot) => applyBackup(snapshot, readBackup(text), 'replace')),
   );
-}
-
-async function recoverFromCorruptValue(phone: TestPhone, key: string) {
-  await phone.services.storage.setMany({ [key]: '[{"id' });
-  await recoverStorage(phone.services, await loadSnapshot(phone.services.storage));
-  await phone.restart();
 }
 
 test('a restored child who was never shared is not uploaded', async () => {
@@ -95,7 +87,7 @@ describe('a shelf that the server has deleted', () => {
   test('leaves no copy with a supporter whose storage was recovered', async () => {
     const supporter = new TestPhone(server);
     await owner.invite(supporter, shelfId, 'supporter');
-    await recoverFromCorruptValue(supporter, 'reading/bb');
+    await supporter.recoverFromCorruptValue('reading/bb');
 
     await syncDeletedShelf(supporter);
 
@@ -127,7 +119,7 @@ describe('a shared shelf with a placeholder child', () => {
 
   beforeEach(async () => {
     await owner.services.storage.setMany({ 'child/': '[{"id' });
-    await recoverFromCorruptValue(owner, 'shelf/');
+    await owner.recoverFromCorruptValue('shelf/');
     await changeSortMode(owner.store, shelfId, 'title');
   });
 

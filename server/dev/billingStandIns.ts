@@ -30,6 +30,7 @@ function createDevelopmentStoreClient(store: Store, clock: Clock): StoreClient {
         tier,
         buyerUserId,
         isRenewal: false,
+        isUpgraded: false,
         periodStartedAt: PERIOD_START,
         observedAt: PERIOD_START,
         expiresAt: new Date(clock.now().getTime() + PASS_DURATION_MS),

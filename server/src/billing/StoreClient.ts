@@ -13,8 +13,10 @@ export interface VerifiedPurchase {
   buyerUserId: string | null;
   /** False if the customer started this period, true if the store renewed it. */
   isRenewal: boolean;
-  /** States are ordered by `periodStartedAt`, then by `observedAt`. */
+  /** True if an upgrade under the same `purchaseId` has replaced this period. */
+  isUpgraded: boolean;
   periodStartedAt: Date;
+  /** When the store signed or returned this state. It orders the states of one period. */
   observedAt: Date;
   expiresAt: Date;
   revokedAt: Date | null;

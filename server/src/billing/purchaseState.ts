@@ -3,18 +3,41 @@ import type { VerifiedPurchase } from './StoreClient.js';
 
 export type PurchaseState = Omit<Purchase, 'userId'>;
 
+/** Apple charges for a renewal up to a day before its period starts. */
+function getPaymentTime({ periodStartedAt, observedAt }: VerifiedPurchase | Purchase): number {
+  return Math.min(periodStartedAt.getTime(), observedAt.getTime());
+}
+
+/** Orders periods by payment, since an upgrade can start before the renewal that it replaces. */
+function comparePeriods(verified: VerifiedPurchase, stored: Purchase): number {
+  if (verified.periodStartedAt.getTime() === stored.periodStartedAt.getTime()) return 0;
+  if (verified.isUpgraded) return -1;
+  return getPaymentTime(verified) - getPaymentTime(stored);
+}
+
 export function isEarlierPeriod(verified: VerifiedPurchase, stored: Purchase): boolean {
-  return verified.periodStartedAt < stored.periodStartedAt;
+  return comparePeriods(verified, stored) < 0;
 }
 
 export function isLaterPeriod(verified: VerifiedPurchase, stored: Purchase): boolean {
-  return verified.periodStartedAt > stored.periodStartedAt;
+  return comparePeriods(verified, stored) > 0;
 }
 
 /** Notifications arrive out of order, and a transaction signed before a refund still verifies. */
 function isStale(verified: VerifiedPurchase, stored: Purchase): boolean {
   if (isLaterPeriod(verified, stored)) return false;
   return isEarlierPeriod(verified, stored) || verified.observedAt < stored.observedAt;
+}
+
+/**
+ * A transaction from an iPhone has no renewal state. Unless it shows a refund, it does not advance
+ * `observedAt`, so that a delayed notification of a cancellation or a grace period is not stale.
+ */
+function getObservedAt(verified: VerifiedPurchase, stored: Purchase | undefined): Date {
+  if (verified.renewal || verified.revokedAt) return verified.observedAt;
+  return stored && !isLaterPeriod(verified, stored)
+    ? stored.observedAt
+    : new Date(getPaymentTime(verified));
 }
 
 function getRenewal(
@@ -63,7 +86,7 @@ export function mergePurchaseState(
     accessEndsAt,
     ...renewal,
     periodStartedAt: verified.periodStartedAt,
-    observedAt: verified.observedAt,
+    observedAt: getObservedAt(verified, stored),
     replacedPurchaseId: stored?.replacedPurchaseId ?? replacedPurchaseId,
   };
 }

@@ -1,5 +1,5 @@
 import type { JWTPayload } from 'jose';
-import { afterAll, beforeEach, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { createTestAccount, type TestAccount } from '../support/accounts.js';
 import {
@@ -14,6 +14,8 @@ import {
 } from './appStoreFixtures.js';
 import { APP_APPLE_ID, BUNDLE_ID, createAppleSigner } from './createAppleSigner.js';
 import { getEntitlement, getTier, submitPurchase } from './requests.js';
+
+const HOUR_MS = 3_600_000;
 
 const signer = await createAppleSigner();
 const app = await createAppStoreTestApp(signer);
@@ -130,6 +132,95 @@ it('keeps the current period when an earlier one is refunded', async () => {
   await notifyRefund(EXPIRY_TIME + DAY_MS);
 
   expect(await getTier(app, buyer)).toBe('gold');
+});
+
+describe('a notification that arrives after the phone sent a transaction signed later', () => {
+  it('cancels the renewal', async () => {
+    await submitTransaction({ ...transaction, signedDate: PURCHASE_TIME + 2 * DAY_MS });
+
+    await notifyAt(PURCHASE_TIME + DAY_MS, {
+      notificationType: 'DID_CHANGE_RENEWAL_STATUS',
+      transaction,
+      renewalInfo: { autoRenewStatus: 0 },
+    });
+
+    expect(await getEntitlement(app, buyer)).toMatchObject({ tier: 'gold', willRenew: false });
+  });
+
+  it('starts a grace period', async () => {
+    await notifyAt(PURCHASE_TIME, { notificationType: 'SUBSCRIBED', transaction });
+    await submitTransaction({ ...transaction, signedDate: EXPIRY_TIME + HOUR_MS });
+
+    await notifyAt(EXPIRY_TIME, {
+      notificationType: 'DID_FAIL_TO_RENEW',
+      transaction,
+      renewalInfo: { gracePeriodExpiresDate: EXPIRY_TIME + 16 * DAY_MS },
+    });
+
+    expect(await getTier(app, buyer)).toBe('gold');
+  });
+
+  it('does not undo a refund in that transaction', async () => {
+    const refundTime = PURCHASE_TIME + DAY_MS;
+    await submitTransaction({ ...transaction, signedDate: refundTime, revocationDate: refundTime });
+
+    await notifyAt(PURCHASE_TIME, { notificationType: 'SUBSCRIBED', transaction });
+
+    app.clock.advance(2 * DAY_MS);
+    expect(await getTier(app, buyer)).toBe('none');
+  });
+});
+
+describe('an upgrade between the charge for a renewal and the start of its period', () => {
+  const UPGRADE_TIME = EXPIRY_TIME - 4 * HOUR_MS;
+
+  function notifyRenewal() {
+    const renewal = createRenewal(transaction);
+    return notifyAt(EXPIRY_TIME - 8 * HOUR_MS, {
+      notificationType: 'DID_RENEW',
+      transaction: renewal,
+    });
+  }
+
+  function notifyUpgrade() {
+    return notifyAt(UPGRADE_TIME, {
+      notificationType: 'DID_CHANGE_RENEWAL_PREF',
+      transaction: {
+        ...transaction,
+        productId: 'app.oncemore.pass.platinum',
+        purchaseDate: UPGRADE_TIME,
+        expiresDate: UPGRADE_TIME + 28 * DAY_MS,
+      },
+    });
+  }
+
+  it('replaces the renewal', async () => {
+    await notifyRenewal();
+
+    await notifyUpgrade();
+
+    expect(await getTier(app, buyer)).toBe('platinum');
+  });
+
+  it("stays in effect when the renewal's notification arrives later", async () => {
+    await notifyUpgrade();
+
+    await notifyRenewal();
+
+    expect(await getTier(app, buyer)).toBe('platinum');
+  });
+
+  it('stays in effect when the replaced renewal is refunded', async () => {
+    const refundTime = EXPIRY_TIME + DAY_MS;
+    await notifyUpgrade();
+
+    await notifyAt(refundTime, {
+      notificationType: 'REFUND',
+      transaction: { ...createRenewal(transaction), isUpgraded: true, revocationDate: refundTime },
+    });
+
+    expect(await getTier(app, buyer)).toBe('platinum');
+  });
 });
 
 it('refuses a notification from another chain', async () => {

@@ -61,6 +61,7 @@ export function parsePlaySubscription(
     tier: currentItem.tier,
     buyerUserId: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
     isRenewal: false,
+    isUpgraded: false,
     periodStartedAt: subscription.startTime,
     observedAt,
     expiresAt: endsEarly ? observedAt : currentItem.expiryTime,

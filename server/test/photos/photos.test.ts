@@ -3,8 +3,12 @@ import { randomBytes } from 'node:crypto';
 import sharp, { type Sharp } from 'sharp';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { FREE_PHOTO_LIMIT } from '../../src/billing/tiers.js';
+import { DAY_MS } from '../../src/clock.js';
 import { eraseUnusedPhotosJob } from '../../src/photos/module.js';
+import { photos } from '../../src/photos/schema.js';
 import type { Book } from '../../src/sync/records.js';
+import { buyPass } from '../billing/requests.js';
 import { createTestAccount } from '../support/accounts.js';
 import { createTestApp } from '../support/createTestApp.js';
 import { createTestFamily, type TestFamily } from '../support/family.js';
@@ -12,12 +16,7 @@ import { buildBook } from '../support/records.js';
 import { describeFailure } from '../support/sharingRequests.js';
 import { uploadTestShelf } from '../support/shelves.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const PHOTO_LIMIT = 2;
-
-const app = await createTestApp({
-  overrideDependencies: () => ({ sharing: { getPhotoLimit: () => Promise.resolve(PHOTO_LIMIT) } }),
-});
+const app = await createTestApp();
 afterAll(app.close);
 
 let family: TestFamily;
@@ -118,7 +117,26 @@ describe('invalid uploads', () => {
   });
 });
 
-describe('the quota', () => {
+describe('an account that is two photos below its quota', () => {
+  beforeEach(async () => {
+    const rows = Array.from({ length: FREE_PHOTO_LIMIT - 2 }, () => ({
+      shelfId: family.shelfId,
+      id: createPhotoId(),
+      jpeg: JPEG,
+      uploadedBy: family.owner.userId,
+      uploadedAt: app.clock.now(),
+    }));
+    await app.database.insert(photos).values(rows);
+  });
+
+  test('a pass raises the limit', async () => {
+    await buyPass(app, family.owner, 'silver');
+
+    const responses = await Promise.all([1, 2, 3].map(() => uploadPhoto(JPEG, createPhotoId())));
+
+    expect(responses.map(({ status }) => status)).toEqual([204, 204, 204]);
+  });
+
   test('simultaneous uploads stop at the limit', async () => {
     const responses = await Promise.all([1, 2, 3].map(() => uploadPhoto(JPEG, createPhotoId())));
 

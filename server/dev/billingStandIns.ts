@@ -2,15 +2,15 @@ import express, { Router } from 'express';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 
-import type { Clock } from '../src/clock.js';
 import type { BillingDependencies } from '../src/billing/module.js';
 import { purchases } from '../src/billing/schema.js';
 import { InvalidPurchaseError, type Store, type StoreClient } from '../src/billing/StoreClient.js';
 import { PAID_TIERS } from '../src/billing/tiers.js';
+import { type Clock, DAY_MS } from '../src/clock.js';
 import type { CoreDependencies } from '../src/dependencies.js';
 import type { CreateStandIns } from './standIns.js';
 
-const PASS_DURATION_MS = 30 * 24 * 3_600_000;
+const PASS_DURATION_MS = 30 * DAY_MS;
 
 /** `dev:TIER:USER_ID:SERIAL`, as the app's fake billing writes it. */
 const tokenPartsSchema = z.tuple([z.literal('dev'), z.enum(PAID_TIERS), z.uuid(), z.string()]);

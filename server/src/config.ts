@@ -12,7 +12,7 @@ export function isLoopbackUrl(url: string): boolean {
 }
 
 /** An HTTPS URL, or an HTTP URL on a loopback host. Trailing slashes are removed. */
-export const secureUrlSchema = z
+const secureUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an https:// URL', abort: true })
   .refine((url) => url.startsWith('https:') || isLoopbackUrl(url), {
     error: 'must use https:// unless its host is localhost',
@@ -75,6 +75,11 @@ export function parseEnvironment<Schema extends z.ZodType>(
     (issue) => `  ${issue.path.join('.')}: ${issue.message}`,
   );
   throw new ConfigurationError(['Invalid configuration:', ...problems].join('\n'));
+}
+
+/** Returns whether `environment` sets at least one variable of an optional feature's `schema`. */
+export function hasAnyVariable(schema: z.ZodObject, environment: Environment): boolean {
+  return Object.keys(schema.shape).some((name) => environment[name]);
 }
 
 export function parseConfig(environment: Environment): Config {

@@ -40,7 +40,7 @@ const createAccountRoute = defineRoute({
   },
   handler: ({ dependencies: { database, clock }, body }) =>
     database.transaction((transaction) =>
-      createAccount(transaction, body.displayName.trim(), clock.now()),
+      createAccount(transaction, body.displayName, clock.now()),
     ),
 });
 
@@ -64,8 +64,7 @@ const renameAccountRoute = defineRoute({
   rateLimit: ACCOUNT_RATE_LIMIT,
   body: accountRequestSchema,
   response: { status: 200, description: 'The account', schema: accountSchema },
-  handler: async ({ dependencies, session: { userId }, body }) => {
-    const displayName = body.displayName.trim();
+  handler: async ({ dependencies, session: { userId }, body: { displayName } }) => {
     await dependencies.database.update(users).set({ displayName }).where(eq(users.id, userId));
     return { userId, displayName };
   },

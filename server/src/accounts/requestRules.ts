@@ -5,7 +5,8 @@ import type { RateLimit } from '../rateLimit/rateLimiter.js';
 import { MAX_NAME_LENGTH } from '../sync/records.js';
 
 export const displayNameSchema = createTextSchema({ minLength: 1, maxLength: MAX_NAME_LENGTH })
-  .refine((name) => name.trim() !== '', { error: 'must not be blank' })
+  .trim()
+  .refine((name) => name !== '', { error: 'must not be blank' })
   .meta({ minLength: 1, maxLength: MAX_NAME_LENGTH });
 
 /** An invite code or recovery code as typed, before `normalizeCode`. */

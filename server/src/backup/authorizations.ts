@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { and, eq, gt, isNull, lt } from 'drizzle-orm';
 
+import { MINUTE_MS } from '../clock.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import { generateToken, hashToken } from '../security/tokens.js';
@@ -15,8 +16,8 @@ import {
 import { backupAuthorizations } from './schema.js';
 import { requireBackupSettings } from './settings.js';
 
-const CONSENT_TIMEOUT_MS = 30 * 60_000;
-const CODE_TIMEOUT_MS = 5 * 60_000;
+const CONSENT_TIMEOUT_MS = 30 * MINUTE_MS;
+const CODE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** The query of the deep link that ends the consent flow. */
 export type CallbackResult = { code: string } | { error: 'declined' | 'expired' | 'failed' };

@@ -1,23 +1,14 @@
-import { z } from 'zod';
-
+import { type BackupCounts, backupCountsSchema, type BackupSummary } from './apiSchemas.js';
 import type { DriveClient, DriveFile, FileContent } from './google/DriveClient.js';
 import { selectExpiredBackups } from './retention.js';
-import type { BackupCounts, BackupSummary } from './apiSchemas.js';
 
 /** The counts are app properties, so a list needs no download. Drive stores them as strings. */
-const countPropertiesSchema = z.object({
-  childCount: z.coerce.number(),
-  bookCount: z.coerce.number(),
-  readingCount: z.coerce.number(),
-  readingTotal: z.coerce.number(),
-});
-
 function toBackupSummary(file: DriveFile): BackupSummary {
   return {
     id: file.id,
     createdAt: file.createdTime,
     byteCount: file.size,
-    ...countPropertiesSchema.parse(file.appProperties),
+    ...backupCountsSchema.parse(file.appProperties),
   };
 }
 

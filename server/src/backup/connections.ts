@@ -1,6 +1,7 @@
 import { eq, lt } from 'drizzle-orm';
 import { errors as joseErrors } from 'jose';
 
+import { DAY_MS } from '../clock.js';
 import type { Dependencies } from '../dependencies.js';
 import { generateToken, hashToken } from '../security/tokens.js';
 import { decryptSecret, encryptSecret } from './encryption.js';
@@ -10,7 +11,7 @@ import { backupConnections } from './schema.js';
 import { requireBackupSettings } from './settings.js';
 
 /** Google invalidates a refresh token after six months without use. */
-const UNUSED_CONNECTION_TIMEOUT_MS = 190 * 24 * 60 * 60_000;
+const UNUSED_CONNECTION_TIMEOUT_MS = 190 * DAY_MS;
 
 /** Stores Google's tokens and returns the backup token for the phone. */
 export async function createConnection(

@@ -1,4 +1,4 @@
-export const RECENT_BACKUP_COUNT = 5;
+const RECENT_BACKUP_COUNT = 5;
 
 /**
  * Selects the backups to delete from `backups`, which is ordered newest first.

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type Environment, parseEnvironment } from '../config.js';
+import { type Environment, hasAnyVariable, parseEnvironment } from '../config.js';
 import type { CoreDependencies, Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import { ENCRYPTION_KEY_BYTES } from './encryption.js';
@@ -34,8 +34,7 @@ export function createBackupDependencies(
   environment: Environment,
   { config }: Pick<CoreDependencies, 'config'>,
 ): BackupDependencies {
-  const isConfigured = Object.keys(environmentSchema.shape).some((name) => environment[name]);
-  if (!isConfigured) return { settings: null };
+  if (!hasAnyVariable(environmentSchema, environment)) return { settings: null };
 
   const variables = parseEnvironment(environmentSchema, environment);
   const google = {

@@ -3,7 +3,7 @@ import type { PaidTier } from './tiers.js';
 export const STORES = ['apple', 'google'] as const;
 export type Store = (typeof STORES)[number];
 
-/** The state of one subscription, as its store vouches for it. */
+/** The state of one subscription, as its store signed or returned it. */
 export interface VerifiedPurchase {
   store: Store;
   /** Apple's original transaction id or Google's purchase token. It survives renewals. */
@@ -32,7 +32,7 @@ export interface StoreNotification {
   authorization: string | undefined;
 }
 
-/** A method throws `InvalidPurchaseError` for bad evidence and any other error for an outage. */
+/** A method throws `InvalidPurchaseError` for invalid evidence and any other error for an outage. */
 export interface StoreClient {
   /** Returns null while the payment is pending. */
   verifyPurchase(token: string): Promise<VerifiedPurchase | null>;

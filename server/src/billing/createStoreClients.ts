@@ -2,7 +2,12 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
-import { ConfigurationError, type Environment, parseEnvironment } from '../config.js';
+import {
+  ConfigurationError,
+  type Environment,
+  hasAnyVariable,
+  parseEnvironment,
+} from '../config.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { APPLE_ROOT_CERTIFICATE } from './apple/appleRootCertificate.js';
 import { createAppStoreClient } from './apple/createAppStoreClient.js';
@@ -24,10 +29,6 @@ const googleConfigSchema = z.object({
   GOOGLE_PLAY_KEY_FILE: z.string({ error: "must be the path of a service account's JSON key" }),
   GOOGLE_PLAY_PUSH_EMAIL: z.email({ error: "must be the push subscription's service account" }),
 });
-
-function hasAnyVariable(schema: z.ZodObject, environment: Environment): boolean {
-  return Object.keys(schema.shape).some((name) => environment[name]);
-}
 
 function readServiceAccountKey(path: string): ServiceAccountKey {
   try {

@@ -4,7 +4,7 @@ import { users } from '../accounts/schema.js';
 import { STORES } from './StoreClient.js';
 import { PAID_TIERS } from './tiers.js';
 
-/** One row for each store subscription, in the latest state that its store vouched for. */
+/** One row for each store subscription, in its latest verified state. */
 export const purchases = pgTable(
   'purchases',
   {

@@ -15,7 +15,7 @@ const MAX_TITLE_KEY_LENGTH = 100;
 const STOP_WORDS = new Set(['a', 'an', 'and', 'by', 'of', 'the']);
 
 /** Splits normalized text into words. A run of CJK characters is one word. */
-export function splitWords(normalizedText: string): string[] {
+function splitWords(normalizedText: string): string[] {
   return normalizedText.match(WORD) ?? [];
 }
 

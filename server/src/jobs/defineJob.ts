@@ -19,8 +19,6 @@ interface EnqueueOptions {
   runAt?: Date;
   /** A pending job with the same key is replaced. */
   jobKey?: string;
-  /** A job that throws is retried with exponential backoff, 25 times by default. */
-  maxAttempts?: number;
   /** Lower values run first; the default is 0. */
   priority?: number;
 }
@@ -34,7 +32,10 @@ export function defineCronJob(job: {
   return job;
 }
 
-/** A job that runs when `enqueueJob` adds it. It must be idempotent. */
+/**
+ * A job that runs when `enqueueJob` adds it. It must be idempotent. If it throws, it is attempted up
+ * to 25 times with exponential backoff.
+ */
 export function defineJob<Payload>(job: {
   name: string;
   payloadSchema: z.ZodType<Payload>;
@@ -59,7 +60,6 @@ export async function enqueueJob<Payload>(
       payload => ${JSON.stringify(payload)}::json,
       run_at => ${options.runAt?.toISOString() ?? null}::timestamptz,
       job_key => ${options.jobKey ?? null},
-      max_attempts => ${options.maxAttempts ?? null}::int,
       priority => ${options.priority ?? null}::int
     )`);
 }

@@ -1,6 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { HOUR_MS } from '../clock.js';
 import type { Dependencies } from '../dependencies.js';
 import { defineJob, enqueueJob, type QueuedJob } from '../jobs/defineJob.js';
 import { computeStatistics } from './computeStatistics.js';
@@ -12,7 +13,6 @@ export const BACKLOG_PRIORITY = 10;
 
 /** The retries run 1, 6 and 24 hours after the first attempt. */
 const RETRY_DELAY_HOURS = [1, 5, 18];
-const MS_PER_HOUR = 3_600_000;
 
 const payloadSchema = z.object({ reportId: z.uuid(), attempt: z.int().positive() });
 type Payload = z.infer<typeof payloadSchema>;
@@ -55,7 +55,7 @@ async function recordFailure(
       .where(matchDueAttempt(payload));
     if (rowCount === 0 || !delayHours) return;
 
-    const runAt = new Date(clock.now().getTime() + delayHours * MS_PER_HOUR);
+    const runAt = new Date(clock.now().getTime() + delayHours * HOUR_MS);
     const options = { runAt, priority: BACKLOG_PRIORITY };
     await enqueueJob(transaction, generateReportJob, { reportId, attempt: attempt + 1 }, options);
   });

@@ -129,13 +129,13 @@ const acceptInviteRoute = defineRoute({
   handler: async ({ dependencies: { database, clock, rateLimiter }, session, body, request }) => {
     // A session's attempts also count for its address, so that new accounts add no attempts.
     if (session) await rateLimiter.consume(ACCEPT_RATE_LIMIT, getClientKey(request));
-    const displayName = body.displayName?.trim();
+    const { code, displayName } = body;
     const invitee = session ?? (displayName === undefined ? null : { displayName });
     if (invitee === null) {
       throw new ApiError(400, 'invalid_request', 'body.displayName: is required without a token');
     }
     return database.transaction((transaction) =>
-      acceptInvite(transaction, body.code, invitee, clock.now()),
+      acceptInvite(transaction, code, invitee, clock.now()),
     );
   },
 });

@@ -4,6 +4,7 @@ import { revokeAccess } from '../../dev/google/FakeGoogleState.js';
 import { deleteExpiredBackupCredentialsJob } from '../../src/backup/module.js';
 import { backupAuthorizations, backupConnections } from '../../src/backup/schema.js';
 import { requireBackupSettings } from '../../src/backup/settings.js';
+import { DAY_MS, MINUTE_MS } from '../../src/clock.js';
 import { generateToken } from '../../src/security/tokens.js';
 import {
   completeConsent,
@@ -13,9 +14,6 @@ import {
   startAuthorization,
   submitConsent,
 } from './backupTestApp.js';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const app = await createBackupTestApp();
 afterAll(app.close);

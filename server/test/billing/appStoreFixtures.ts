@@ -4,12 +4,12 @@ import type { JWTPayload } from 'jose';
 import type { Response } from 'supertest';
 
 import { createAppStoreClient } from '../../src/billing/apple/createAppStoreClient.js';
+import { DAY_MS } from '../../src/clock.js';
 import type { TestAccount } from '../support/accounts.js';
 import { createTestApp, type TestApp } from '../support/createTestApp.js';
 import { APP_APPLE_ID, type AppleSigner, BUNDLE_ID } from './createAppleSigner.js';
 
 export const PURCHASE_TIME = Date.parse('2027-01-10T12:00:00Z');
-export const DAY_MS = 86_400_000;
 export const EXPIRY_TIME = PURCHASE_TIME + 31 * DAY_MS;
 
 export function createAppStoreTestApp(signer: AppleSigner, allowSandbox = false): Promise<TestApp> {

@@ -1,12 +1,12 @@
 import type { JWTPayload } from 'jose';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { DAY_MS, HOUR_MS } from '../../src/clock.js';
 import { createTestAccount, type TestAccount } from '../support/accounts.js';
 import {
   createAppStoreTestApp,
   createRenewal,
   createTransaction,
-  DAY_MS,
   EXPIRY_TIME,
   type NotificationContent,
   postNotification,
@@ -14,8 +14,6 @@ import {
 } from './appStoreFixtures.js';
 import { APP_APPLE_ID, BUNDLE_ID, createAppleSigner } from './createAppleSigner.js';
 import { getEntitlement, getTier, submitPurchase } from './requests.js';
-
-const HOUR_MS = 3_600_000;
 
 const signer = await createAppleSigner();
 const app = await createAppStoreTestApp(signer);

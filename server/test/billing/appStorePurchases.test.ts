@@ -3,12 +3,12 @@ import { UnsecuredJWT } from 'jose';
 import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
 import { users } from '../../src/accounts/schema.js';
+import { DAY_MS } from '../../src/clock.js';
 import { createTestAccount, type TestAccount } from '../support/accounts.js';
 import {
   createAppStoreTestApp,
   createRenewal,
   createTransaction,
-  DAY_MS,
   EXPIRY_TIME,
   PURCHASE_TIME,
 } from './appStoreFixtures.js';

@@ -47,7 +47,7 @@ it("names the member whose pass covers a child's reports", async () => {
   });
 });
 
-it('counts neither a silver pass, an expired one nor its own as cover', async () => {
+it('counts neither a silver pass, an expired one nor its own as coverage', async () => {
   const owner = await createTestAccount(app);
   const shelfId = await insertShelf(app, owner);
   const formerHolder = await createTestMember(app, shelfId, 'partner');

@@ -4,6 +4,7 @@ import { afterEach, beforeEach, describe, expect, it, type MockInstance, vi } fr
 import { createTemplateReportGenerator } from '../../dev/createTemplateReportGenerator.js';
 import { purchases } from '../../src/billing/schema.js';
 import type { PaidTier } from '../../src/billing/tiers.js';
+import { HOUR_MS } from '../../src/clock.js';
 import { generateReportJob } from '../../src/reports/generateReportJob.js';
 import type { ReportGenerator } from '../../src/reports/ReportGenerator.js';
 import { scheduleReportsJob } from '../../src/reports/scheduleReports.js';
@@ -16,7 +17,6 @@ import { insertBook, insertReadings, insertShelf, type TestBook } from './insert
 const NOW = '2090-01-10T12:00:00Z';
 const DECEMBER = '2089-12-15T12:00:00Z';
 const JANUARY = '2090-01-05T12:00:00Z';
-const HOUR_MS = 3_600_000;
 
 let app: TestApp;
 let owner: TestAccount;

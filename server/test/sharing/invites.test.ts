@@ -1,6 +1,7 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { normalizeCode } from '../../src/accounts/codes.js';
+import { DAY_MS } from '../../src/clock.js';
 import { eraseExpiredInvitesJob } from '../../src/sharing/module.js';
 import { createTestAccount, createTestMember } from '../support/accounts.js';
 import { createTestApp } from '../support/createTestApp.js';
@@ -13,8 +14,6 @@ import {
   getRoles,
 } from '../support/sharingRequests.js';
 import { uploadTestShelf } from '../support/shelves.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const app = await createTestApp();
 afterAll(app.close);

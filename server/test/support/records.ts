@@ -13,7 +13,7 @@ import {
   type Shelf,
 } from '../../src/sync/records.js';
 
-export const CREATION_INSTANT = '2026-03-01T09:00:00.000Z';
+const CREATION_INSTANT = '2026-03-01T09:00:00.000Z';
 
 function buildBaseRecord() {
   return { id: randomUUID(), updatedAt: CREATION_INSTANT, deleted: false };

@@ -1,6 +1,6 @@
 import type { Clock } from '../../src/clock.js';
 
-/** Stands still at its creation time until a test moves it. */
+/** Returns its creation time until a test calls `set` or `advance`. */
 export class TestClock implements Clock {
   private time = Date.now();
 

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 
+import { DAY_MS } from '../../src/clock.js';
 import { eraseDeletedShelvesJob } from '../../src/sync/module.js';
 import { getShelfIdColumn, recordTables } from '../../src/sync/recordQueries.js';
 import { RECORD_TYPES } from '../../src/sync/records.js';
@@ -15,8 +16,6 @@ import {
   listChanges,
 } from '../support/records.js';
 import { readFailure, type TestShelf, uploadTestShelf } from '../support/shelves.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const app = await createTestApp();
 afterAll(app.close);

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
+import { MINUTE_MS } from '../../clock.js';
 import { GoogleError, isGoogleError } from './GoogleError.js';
 import { parseGoogleResponse, requestGoogle, retryTransientFailures } from './requestGoogle.js';
 
-const TRANSFER_TIMEOUT_MS = 10 * 60_000;
+const TRANSFER_TIMEOUT_MS = 10 * MINUTE_MS;
 const MAX_PAGE_SIZE = 1000;
 const FILE_FIELDS = 'id,name,size,createdTime,appProperties';
 

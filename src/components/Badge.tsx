@@ -12,7 +12,7 @@ import { Text } from './Text';
 interface BadgeProps {
   label: string;
   icon?: LucideIcon;
-  tone?: 'accent' | 'neutral' | 'warning' | 'danger';
+  tone?: 'accent' | 'neutral';
 }
 
 export function Badge({ label, icon, tone = 'accent' }: BadgeProps): ReactElement {
@@ -44,7 +44,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   accent: { backgroundColor: colors.accentTint },
   neutral: { backgroundColor: colors.field },
-  warning: { backgroundColor: colors.warningTint },
-  danger: { backgroundColor: colors.dangerTint },
   label: { flexShrink: 1, fontFamily: fonts.semibold },
 }));

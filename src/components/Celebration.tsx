@@ -29,13 +29,13 @@ function Particle({ index, color, progress }: ParticleProps): ReactElement {
   const distance = Math.sqrt((index + 1) / PARTICLE_COUNT) * width * 0.55;
   const motionStyle = useAnimatedStyle(() => {
     const time = progress.get();
-    const burst = 1 - (1 - time) ** 4;
-    const fall = time ** 2 * height * 0.4;
+    const radialProgress = 1 - (1 - time) ** 4;
+    const gravityOffset = time ** 2 * height * 0.4;
     return {
       opacity: Math.min(1, (1 - time) * 4),
       transform: [
-        { translateX: Math.cos(angle) * distance * burst },
-        { translateY: Math.sin(angle) * distance * burst + fall },
+        { translateX: Math.cos(angle) * distance * radialProgress },
+        { translateY: Math.sin(angle) * distance * radialProgress + gravityOffset },
         { rotate: `${angle + time * (index % 2 === 0 ? 9 : -7)}rad` },
       ],
     };

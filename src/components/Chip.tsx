@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -15,8 +14,6 @@ const COUNT_FORMAT = new Intl.NumberFormat('en-US');
 interface ChipProps {
   label: string;
   onPress?: () => void;
-  /** Makes the whole chip a remove button, in place of `onPress`. */
-  onRemove?: () => void;
   isSelected?: boolean;
   count?: number;
   icon?: LucideIcon;
@@ -28,11 +25,10 @@ interface ChipProps {
 export function Chip({
   label,
   onPress,
-  onRemove,
   isSelected,
   count,
   icon,
-  role = isSelected === undefined || onRemove ? 'button' : 'checkbox',
+  role = isSelected === undefined ? 'button' : 'checkbox',
   accessibilityLabel,
   isDisabled,
 }: ChipProps): ReactElement {
@@ -45,21 +41,19 @@ export function Chip({
         {label}
       </Text>
       {count !== undefined && <Text variant="metadata">{COUNT_FORMAT.format(count)}</Text>}
-      {onRemove && <Icon icon={X} size={14} tone={tone} />}
     </View>
   );
-  const handlePress = onRemove ?? onPress;
-  if (!handlePress) {
+  if (!onPress) {
     return <View style={styles.target}>{pill}</View>;
   }
   const labelWithCount = count === undefined ? label : `${label}, ${count}`;
   return (
     <Touchable
       role={role}
-      aria-label={accessibilityLabel ?? (onRemove ? `Remove ${label}` : labelWithCount)}
+      aria-label={accessibilityLabel ?? labelWithCount}
       aria-checked={role === 'button' ? undefined : Boolean(isSelected)}
       disabled={isDisabled}
-      onPress={() => handlePress()}
+      onPress={() => onPress()}
       style={styles.target}
     >
       {pill}

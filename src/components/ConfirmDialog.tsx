@@ -18,7 +18,6 @@ interface ConfirmDialogProps {
   onConfirm: () => void;
   onCancel: () => void;
   isDanger?: boolean;
-  isConfirmDisabled?: boolean;
   isLoading?: boolean;
   isOpen?: boolean;
   children?: ReactNode;
@@ -32,7 +31,6 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
   isDanger = false,
-  isConfirmDisabled,
   isLoading,
   isOpen = true,
   children,
@@ -71,7 +69,6 @@ export function ConfirmDialog({
               <Button
                 label={confirmLabel}
                 variant={isDanger ? 'danger' : 'primary'}
-                isDisabled={isConfirmDisabled}
                 isLoading={isLoading}
                 onPress={onConfirm}
               />

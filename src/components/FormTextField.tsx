@@ -5,7 +5,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
-  'value' | 'ref'
+  'value' | 'ref' | 'error' | 'onChangeText' | 'onBlur'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
@@ -15,9 +15,6 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 export function FormTextField<Values extends FieldValues, Output = Values>({
   control,
   name,
-  error,
-  onChangeText,
-  onBlur,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
   return (
@@ -28,15 +25,9 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
         <TextField
           ref={field.ref}
           value={field.value ?? ''}
-          error={fieldState.error?.message ?? error}
-          onChangeText={(text) => {
-            field.onChange(text);
-            onChangeText?.(text);
-          }}
-          onBlur={(event) => {
-            field.onBlur();
-            onBlur?.(event);
-          }}
+          error={fieldState.error?.message}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
           {...textFieldProps}
         />
       )}

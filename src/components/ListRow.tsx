@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
@@ -23,7 +23,6 @@ interface ListRowProps {
   titleLineCount?: number;
   titleVariant?: 'rowTitle' | 'body';
   hasChevron?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function ListRow({
@@ -38,7 +37,6 @@ export function ListRow({
   titleLineCount = 2,
   titleVariant = 'rowTitle',
   hasChevron = false,
-  style,
 }: ListRowProps): ReactElement {
   const rowInset = useRowInset();
   const contentStyle = [rowStyles.row, styles.content];
@@ -56,7 +54,7 @@ export function ListRow({
     </>
   );
   return (
-    <View style={[styles.container, rowInset, style]}>
+    <View style={[styles.container, rowInset]}>
       {onPress || onLongPress ? (
         <Touchable
           aria-label={accessibilityLabel}

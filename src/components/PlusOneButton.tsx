@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radius, spacing } from '@/theme/tokens';
@@ -12,21 +11,19 @@ interface PlusOneButtonProps {
   onPress: () => void;
   /** `cover` is positioned at the bottom right of its parent. */
   variant?: 'row' | 'cover';
-  style?: StyleProp<ViewStyle>;
 }
 
 export function PlusOneButton({
   label,
   onPress,
   variant = 'row',
-  style,
 }: PlusOneButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant]]}
     >
       <Text variant="subheading" tone="accent" maxFontSizeMultiplier={1.3}>
         +1

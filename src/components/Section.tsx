@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { SectionCaption } from './SectionCaption';
 import { Text } from './Text';
 
 export interface SectionProps {
@@ -15,7 +14,11 @@ export interface SectionProps {
 export function Section({ title, footnote, children }: SectionProps): ReactElement {
   return (
     <View style={[styles.section, title ? styles.titled : null]}>
-      {title ? <SectionCaption>{title}</SectionCaption> : null}
+      {title ? (
+        <Text role="heading" variant="caption">
+          {title}
+        </Text>
+      ) : null}
       {children}
       {footnote ? <Text variant="secondary">{footnote}</Text> : null}
     </View>

@@ -15,23 +15,21 @@ export interface SelectionRowContent {
   label: string;
   description?: string;
   leading?: ReactNode;
-  isDisabled?: boolean;
 }
 
 interface SelectionRowProps extends SelectionRowContent {
-  role: 'checkbox' | 'radio' | 'switch';
+  role: 'checkbox' | 'radio';
   isChecked: boolean;
   onPress: () => void;
 }
 
-/** The layout shared by CheckboxRow, RadioRow and SwitchRow. */
+/** The layout shared by CheckboxRow and RadioRow. */
 export function SelectionRow({
   role,
   label,
   description,
   leading,
   isChecked,
-  isDisabled,
   onPress,
 }: SelectionRowProps): ReactElement {
   const styles = useStyles();
@@ -42,7 +40,6 @@ export function SelectionRow({
       aria-label={label}
       aria-checked={isChecked}
       accessibilityHint={description}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={[rowStyles.row, rowInset]}
     >
@@ -51,7 +48,6 @@ export function SelectionRow({
       <View style={[styles.indicator, styles[role], isChecked && styles.checked]}>
         {isChecked && role === 'checkbox' && <Icon icon={Check} size={16} tone="onAccent" />}
         {isChecked && role === 'radio' && <View style={styles.dot} />}
-        {role === 'switch' && <View style={[styles.thumb, isChecked && styles.checkedThumb]} />}
       </View>
     </Touchable>
   );
@@ -68,16 +64,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   checkbox: { borderRadius: 7 },
   radio: { borderRadius: radius.pill },
-  switch: { width: 50, height: 30, paddingHorizontal: 2, borderRadius: radius.pill },
-  thumb: {
-    alignSelf: 'flex-start',
-    width: 18,
-    height: 18,
-    marginLeft: 2,
-    borderRadius: radius.pill,
-    backgroundColor: colors.textSecondary,
-  },
-  checkedThumb: { alignSelf: 'flex-end', width: 23, height: 23, backgroundColor: colors.onAccent },
   checked: { backgroundColor: colors.accent, borderColor: colors.accent },
   dot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.onAccent },
 }));

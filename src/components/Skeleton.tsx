@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
+import type { DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -14,7 +14,6 @@ interface SkeletonProps {
   width?: DimensionValue;
   height: number;
   borderRadius?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 const PULSE_DURATION_MS = 900;
@@ -23,7 +22,6 @@ export function Skeleton({
   width = '100%',
   height,
   borderRadius = radius.small,
-  style,
 }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
@@ -32,5 +30,5 @@ export function Skeleton({
   }, [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const shapeStyle = { width, height, borderRadius, backgroundColor: colors.border };
-  return <Animated.View aria-hidden style={[shapeStyle, pulseStyle, style]} />;
+  return <Animated.View aria-hidden style={[shapeStyle, pulseStyle]} />;
 }

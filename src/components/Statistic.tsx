@@ -6,23 +6,22 @@ import { Text } from './Text';
 interface StatisticProps {
   value: string | number;
   label: string;
-  align?: 'left' | 'center';
+  align?: 'center';
 }
 
-export function Statistic({ value, label, align = 'left' }: StatisticProps): ReactElement {
-  const textAlign = align === 'center' ? 'center' : undefined;
+export function Statistic({ value, label, align }: StatisticProps): ReactElement {
   return (
     <View accessible style={styles.statistic}>
       <Text
         variant="heading"
-        align={textAlign}
+        align={align}
         numberOfLines={1}
         maxFontSizeMultiplier={1.25}
         adjustsFontSizeToFit
       >
         {value}
       </Text>
-      <Text variant="secondary" align={textAlign} maxFontSizeMultiplier={1.5}>
+      <Text variant="secondary" align={align} maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </View>

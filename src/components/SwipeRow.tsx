@@ -44,13 +44,13 @@ export function SwipeRow({
     { label: 'Delete', icon: Trash, tone: 'danger', onPress: onDelete } as const,
   ].filter((action) => action.onPress);
 
-  const closeAtOnce = useEffectEvent(() => {
+  const resetRow = useEffectEvent(() => {
     if (!isRevealed) return;
     swipeableRef.current?.reset();
     // `reset` leaves the tap-to-close gesture enabled, which would cancel presses in the row.
     swipeableRef.current?.close();
   });
-  useEffect(() => closeAtOnce(), [resetKey]);
+  useEffect(() => resetRow(), [resetKey]);
 
   if (actions.length === 0) {
     return <>{children}</>;

@@ -13,7 +13,7 @@ import { useTheme } from '@/theme/useTheme';
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 const SECONDARY_VARIANTS: readonly TextVariant[] = ['secondary', 'metadata', 'caption'];
@@ -39,5 +39,4 @@ export function Text({
 const styles = StyleSheet.create({
   ...typography,
   center: { textAlign: 'center' },
-  right: { textAlign: 'right' },
 });

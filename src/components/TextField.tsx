@@ -1,24 +1,19 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 import { typography } from '@/theme/typography';
 
 import { FieldFrame, type FieldLabels } from './FieldFrame';
-import { Icon } from './Icon';
 import { TextInput, type TextInputProps } from './TextInput';
 
-export interface TextFieldProps extends FieldLabels, TextInputProps {
-  icon?: LucideIcon;
-}
+export type TextFieldProps = FieldLabels & TextInputProps;
 
 export function TextField({
   label,
   error,
   hint,
   isOptional,
-  icon,
   onFocus,
   onBlur,
   style,
@@ -33,11 +28,6 @@ export function TextField({
       isOptional={isOptional}
       isFocused={isFocused}
     >
-      {icon && (
-        <View style={styles.icon}>
-          <Icon icon={icon} size={18} tone="secondary" />
-        </View>
-      )}
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}
@@ -57,7 +47,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  icon: { marginLeft: 14, marginRight: -6 },
   input: { paddingHorizontal: 14, paddingVertical: spacing.md },
   multiline: {
     minHeight: 84,

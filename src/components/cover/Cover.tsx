@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useState } from 'react';
-import { Image, type StyleProp, View, type ViewStyle } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -13,7 +13,6 @@ interface CoverProps {
   imageUri?: string | null;
   /** Shown if `imageUri` is absent or fails to load. */
   fallbackImageUri?: string | null;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A book's image, or art generated from its title. Decorative: the caller names the book. */
@@ -22,17 +21,16 @@ export const Cover = memo(function Cover({
   size,
   imageUri,
   fallbackImageUri,
-  style,
 }: CoverProps): ReactElement {
   const styles = useStyles();
   // Holds the last two URIs rather than a flag, so a recycled cover tries its next images.
   const [failedUris, setFailedUris] = useState<readonly string[]>([]);
   const uri = [imageUri, fallbackImageUri].find((value) => value && !failedUris.includes(value));
   if (!uri) {
-    return <CoverArt title={title} size={size} {...getCoverDesign(title)} style={style} />;
+    return <CoverArt title={title} size={size} {...getCoverDesign(title)} />;
   }
   return (
-    <View aria-hidden style={[getCoverShape(size), styles.frame, style]}>
+    <View aria-hidden style={[getCoverShape(size), styles.frame]}>
       <Image
         key={uri}
         source={{ uri }}

@@ -3,7 +3,7 @@ import type { CoverPalette } from '@/theme/artColors';
 import { createEllipse, createSparkle } from '../svgPaths';
 
 /** A filled path in a 100 × 100 view box, and the palette entry that colors it. */
-export type MotifLayer = readonly [color: keyof CoverPalette, path: string];
+type MotifLayer = readonly [color: keyof CoverPalette, path: string];
 
 function createCloud(x: number, y: number): string {
   return `M${x} ${y}a4 4 0 0 1 0-8a6 6 0 0 1 11.5-1.5a4.8 4.8 0 0 1 2 9.5Z`;

@@ -3,7 +3,7 @@ import type { ART_COLORS } from '@/theme/artColors';
 import { createEllipse, createSparkle } from '../svgPaths';
 
 /** A theme color, or one of the fixed art colors. */
-export type ShapeColor =
+type ShapeColor =
   | 'accent'
   | 'accentTint'
   | 'accentMuted'

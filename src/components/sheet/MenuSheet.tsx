@@ -17,7 +17,6 @@ export interface MenuItem extends Action {
   description?: string;
   isChecked?: boolean;
   isDanger?: boolean;
-  isDisabled?: boolean;
 }
 
 interface MenuSheetProps extends Omit<SheetProps, 'children' | 'isDirty'> {
@@ -36,7 +35,6 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElemen
             aria-label={item.label}
             aria-checked={item.isChecked}
             accessibilityHint={item.description}
-            disabled={item.isDisabled}
             onPress={() => {
               sheetProps.onClose();
               item.onPress();

@@ -26,7 +26,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { durations, spacing } from '@/theme/tokens';
 import { ThemeContext, useTheme } from '@/theme/useTheme';
 
-import { ConfirmDialog } from '../ConfirmDialog';
+import { DiscardDialog } from '../DiscardDialog';
 import { useToastPlacement } from '../toast/useToastPlacement';
 import { SheetBackground } from './SheetBackground';
 import { RegisterSheetContext } from './sheetContexts';
@@ -81,17 +81,8 @@ export function OpenSheet({ onClose, isDirty = false, ...content }: OpenSheetPro
     ...content,
     onRequestClose: requestClose,
     onHeightChange: setHeight,
-    dialog: (
-      <ConfirmDialog
-        isOpen={isConfirmingDiscard}
-        isDanger
-        title="Discard changes?"
-        message="What you entered here won’t be saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
+    dialog: isConfirmingDiscard && (
+      <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
     ),
   };
   const [frameStore] = useState(() => createStore(() => frameProps));

@@ -32,10 +32,10 @@ export function ToastHost({ toast, touchY, placement, onHide }: ToastHostProps):
   const preferredPlacement = placement ?? { edge: 'bottom', offset: insets.bottom };
   // A second tap on "+1" must not land on the toast's Undo.
   const areaBottom = height - preferredPlacement.offset;
-  const isUnderFinger =
+  const coversLastTouch =
     touchY !== null && touchY < areaBottom && touchY > areaBottom - TOAST_AREA_HEIGHT;
   const { edge, offset } =
-    isKeyboardVisible || isUnderFinger ? { edge: 'top', offset: insets.top } : preferredPlacement;
+    isKeyboardVisible || coversLastTouch ? { edge: 'top', offset: insets.top } : preferredPlacement;
   const positionStyle =
     edge === 'top' ? { top: offset + spacing.sm } : { bottom: offset + spacing.sm };
 

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { MoodFaces } from '@/components/MoodFaces';
 import { MOOD_LABELS } from '@/components/moods';
-import { SectionCaption } from '@/components/SectionCaption';
 import { SwipeRow } from '@/components/SwipeRow';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -68,7 +67,9 @@ export function TimelineEntry({
     <View>
       {startsMonth && (
         <View style={styles.month}>
-          <SectionCaption>{dateFormatter.formatMonthAndYear(readAt)}</SectionCaption>
+          <Text role="heading" variant="caption">
+            {dateFormatter.formatMonthAndYear(readAt)}
+          </Text>
         </View>
       )}
       {actions ? (

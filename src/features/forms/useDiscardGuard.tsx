@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { DiscardDialog } from '@/components/DiscardDialog';
 
 export interface DiscardGuard {
   /** Render this in the screen. */
@@ -26,13 +26,8 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
       isLeavingAllowedRef.current = true;
     },
     discardDialog: blockedAction && (
-      <ConfirmDialog
-        title="Discard changes?"
-        message="What you entered here won’t be saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDanger
-        onConfirm={() => {
+      <DiscardDialog
+        onDiscard={() => {
           setBlockedAction(null);
           navigation.dispatch(blockedAction);
         }}

@@ -1,3 +1,4 @@
+import { ApiError } from '../http/errors.js';
 import { type BackupCounts, backupCountsSchema, type BackupSummary } from './apiSchemas.js';
 import type { DriveClient, DriveFile, FileContent } from './google/DriveClient.js';
 import { selectExpiredBackups } from './retention.js';
@@ -37,13 +38,10 @@ export async function createBackup(
   return toBackupSummary(file);
 }
 
-/** Returns null if no backup has the id `backupId`. */
-export async function downloadBackup(
-  drive: DriveClient,
-  backupId: string,
-): Promise<FileContent | null> {
+export async function downloadBackup(drive: DriveClient, backupId: string): Promise<FileContent> {
   const file = (await drive.listFiles('backup')).find(({ id }) => id === backupId);
-  return file === undefined ? null : drive.downloadFile(file);
+  if (file === undefined) throw new ApiError(404, 'backup_not_found', 'backupId is unknown.');
+  return drive.downloadFile(file);
 }
 
 export async function deleteExpiredBackups(drive: DriveClient): Promise<void> {

@@ -17,7 +17,8 @@ export const DRIVE_ERRORS = {
   502: '`google_unavailable`',
 };
 
-export const UPLOAD_ERRORS = { ...DRIVE_ERRORS, 411: '`length_required`', 507: '`drive_full`' };
+export const WRITE_ERRORS = { ...DRIVE_ERRORS, 507: '`drive_full`' };
+export const UPLOAD_ERRORS = { ...WRITE_ERRORS, 411: '`length_required`' };
 
 function createDisconnectedError(): ApiError {
   const message = 'The backup token is missing or invalid, or Google access was revoked.';
@@ -74,11 +75,16 @@ export function getUploadContent(
   return { chunks: bodyChunks, byteCount };
 }
 
-export async function sendFileContent(
-  response: Response,
+/** Streams the file that `download` opens to the response. */
+export function sendDriveFile(
+  context: { dependencies: Dependencies; request: Request; response: Response },
+  rateLimit: RateLimit,
   contentType: string,
-  content: FileContent,
+  download: (drive: DriveClient) => Promise<FileContent>,
 ): Promise<void> {
-  response.type(contentType).set('Content-Length', String(content.byteCount));
-  await pipeline(content.chunks, response);
+  return runWithDrive(context, rateLimit, async (drive) => {
+    const { chunks, byteCount } = await download(drive);
+    context.response.type(contentType).set('Content-Length', String(byteCount));
+    await pipeline(chunks, context.response);
+  });
 }

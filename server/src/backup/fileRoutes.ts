@@ -1,23 +1,16 @@
 import { z } from 'zod';
 
 import { defineRoute, type Route } from '../http/defineRoute.js';
-import { ApiError } from '../http/errors.js';
-import {
-  backupCountsSchema,
-  backupIdSchema,
-  backupSummarySchema,
-  recoveryCodeFileSchema,
-} from './apiSchemas.js';
+import { backupCountsSchema, backupIdSchema, backupSummarySchema } from './apiSchemas.js';
 import { createBackup, deleteExpiredBackups, downloadBackup, listBackups } from './backupFiles.js';
 import {
   DRIVE_ERRORS,
   getUploadContent,
   runWithDrive,
-  sendFileContent,
+  sendDriveFile,
   UPLOAD_ERRORS,
 } from './driveRequests.js';
 import { METADATA_RATE_LIMIT, TRANSFER_RATE_LIMIT } from './rateLimits.js';
-import { readRecoveryCode, saveRecoveryCode } from './recoveryCodeFile.js';
 
 export const MAX_BACKUP_BYTES = 150_000_000;
 
@@ -71,53 +64,9 @@ const downloadBackupRoute = defineRoute({
   response: { status: 200, description: 'The file as uploaded', contentType: 'application/json' },
   errors: { ...DRIVE_ERRORS, 404: '`backup_not_found`' },
   handler: (context) =>
-    runWithDrive(context, TRANSFER_RATE_LIMIT, async (drive) => {
-      const content = await downloadBackup(drive, context.params.backupId);
-      if (content === null) throw new ApiError(404, 'backup_not_found', 'backupId is unknown.');
-      await sendFileContent(context.response, 'application/json', content);
-    }),
-});
-
-const saveRecoveryCodeRoute = defineRoute({
-  method: 'put',
-  path: '/backup/recovery-codes/:accountId',
-  operationId: 'saveBackupRecoveryCode',
-  summary: "Store an account's recovery code in Drive as its own file",
-  usesBackupToken: true,
-  params: z.object({ accountId: z.uuid() }),
-  body: recoveryCodeFileSchema,
-  response: { status: 204, description: 'Stored' },
-  errors: { ...DRIVE_ERRORS, 507: '`drive_full`' },
-  handler: (context) =>
-    runWithDrive(context, METADATA_RATE_LIMIT, (drive) =>
-      saveRecoveryCode(drive, context.params.accountId, context.body.recoveryCode),
+    sendDriveFile(context, TRANSFER_RATE_LIMIT, 'application/json', (drive) =>
+      downloadBackup(drive, context.params.backupId),
     ),
 });
 
-const getRecoveryCodeRoute = defineRoute({
-  method: 'get',
-  path: '/backup/recovery-codes/:accountId',
-  operationId: 'getBackupRecoveryCode',
-  summary: "Read an account's recovery code from Drive",
-  usesBackupToken: true,
-  params: z.object({ accountId: z.uuid() }),
-  response: {
-    status: 200,
-    description: 'The code, or null if none is stored',
-    schema: z.object({ recoveryCode: z.string().nullable() }).meta({ id: 'BackupRecoveryCode' }),
-  },
-  errors: DRIVE_ERRORS,
-  handler: async (context) => ({
-    recoveryCode: await runWithDrive(context, METADATA_RATE_LIMIT, (drive) =>
-      readRecoveryCode(drive, context.params.accountId),
-    ),
-  }),
-});
-
-export const fileRoutes: Route[] = [
-  listBackupsRoute,
-  uploadBackupRoute,
-  downloadBackupRoute,
-  saveRecoveryCodeRoute,
-  getRecoveryCodeRoute,
-];
+export const fileRoutes: Route[] = [listBackupsRoute, uploadBackupRoute, downloadBackupRoute];

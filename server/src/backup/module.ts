@@ -5,6 +5,7 @@ import { connectionRoutes } from './connectionRoutes.js';
 import { deleteUnusedConnections } from './connections.js';
 import { fileRoutes } from './fileRoutes.js';
 import { photoRoutes } from './photoRoutes.js';
+import { recoveryCodeRoutes } from './recoveryCodeRoutes.js';
 
 export { type BackupDependencies, createBackupDependencies } from './settings.js';
 
@@ -18,6 +19,6 @@ export const deleteExpiredBackupCredentialsJob = defineCronJob({
 });
 
 export const backupModule: AreaModule = {
-  routes: [...connectionRoutes, ...fileRoutes, ...photoRoutes],
+  routes: [...connectionRoutes, ...fileRoutes, ...recoveryCodeRoutes, ...photoRoutes],
   jobs: [deleteExpiredBackupCredentialsJob],
 };

@@ -1,6 +1,7 @@
+import { ApiError } from '../http/errors.js';
+import { photoManifestSchema } from './apiSchemas.js';
 import type { DriveClient, FileContent } from './google/DriveClient.js';
 import { readJsonFile, replaceJsonFile } from './jsonFiles.js';
-import { photoManifestSchema } from './apiSchemas.js';
 
 /** Bounds the duration of one request. The next backup deletes more. */
 const MAX_DELETED_PHOTO_COUNT = 50;
@@ -39,13 +40,10 @@ export async function createPhoto(
   await drive.createFile({ kind: 'photo', name, mimeType: 'image/jpeg', content });
 }
 
-/** Returns null if no photo has the id `photoId`. */
-export async function downloadPhoto(
-  drive: DriveClient,
-  photoId: string,
-): Promise<FileContent | null> {
+export async function downloadPhoto(drive: DriveClient, photoId: string): Promise<FileContent> {
   const [file] = await drive.listFiles('photo', getPhotoFileName(photoId));
-  return file === undefined ? null : drive.downloadFile(file);
+  if (file === undefined) throw new ApiError(404, 'photo_not_found', 'photoId is unknown.');
+  return drive.downloadFile(file);
 }
 
 /**

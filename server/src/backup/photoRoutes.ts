@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import { defineRoute, type Route } from '../http/defineRoute.js';
-import { ApiError } from '../http/errors.js';
 import { backupIdSchema, photoIdSchema, photoManifestSchema } from './apiSchemas.js';
 import {
   DRIVE_ERRORS,
   getUploadContent,
   runWithDrive,
-  sendFileContent,
+  sendDriveFile,
   UPLOAD_ERRORS,
+  WRITE_ERRORS,
 } from './driveRequests.js';
 import { createPhoto, deleteUnusedPhotos, downloadPhoto, savePhotoManifest } from './photoFiles.js';
 import { METADATA_RATE_LIMIT, PHOTO_RATE_LIMIT } from './rateLimits.js';
@@ -30,7 +30,7 @@ const saveManifestRoute = defineRoute({
     description: 'The declared photos that are not in Drive yet',
     schema: z.object({ missingPhotoIds: z.array(z.string()) }).meta({ id: 'MissingBackupPhotos' }),
   },
-  errors: { ...DRIVE_ERRORS, 507: '`drive_full`' },
+  errors: WRITE_ERRORS,
   handler: (context) =>
     runWithDrive(context, METADATA_RATE_LIMIT, async (drive) => {
       const { params, body, dependencies } = context;
@@ -70,11 +70,9 @@ const downloadPhotoRoute = defineRoute({
   response: { status: 200, description: 'The file as uploaded', contentType: 'image/jpeg' },
   errors: { ...DRIVE_ERRORS, 404: '`photo_not_found`' },
   handler: (context) =>
-    runWithDrive(context, PHOTO_RATE_LIMIT, async (drive) => {
-      const content = await downloadPhoto(drive, context.params.photoId);
-      if (content === null) throw new ApiError(404, 'photo_not_found', 'photoId is unknown.');
-      await sendFileContent(context.response, 'image/jpeg', content);
-    }),
+    sendDriveFile(context, PHOTO_RATE_LIMIT, 'image/jpeg', (drive) =>
+      downloadPhoto(drive, context.params.photoId),
+    ),
 });
 
 export const photoRoutes: Route[] = [saveManifestRoute, uploadPhotoRoute, downloadPhotoRoute];

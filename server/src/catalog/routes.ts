@@ -74,8 +74,9 @@ export const getCoverRoute = defineRoute({
   errors: { 404: '`cover_not_found`' },
   handler: async ({ dependencies, params, response }) => {
     const jpeg = await findCover(dependencies.database, parseIsbn(params.isbn));
-    if (!jpeg)
+    if (!jpeg) {
       throw new ApiError(404, 'cover_not_found', 'The catalog has no cover for this ISBN.');
+    }
     response.set('Cache-Control', 'public, max-age=604800');
     response.set('Cross-Origin-Resource-Policy', 'cross-origin');
     response.type('jpeg').send(jpeg);

@@ -50,8 +50,9 @@ export function buildTsvector(words: string[]): string {
 
 function buildWordCondition(word: string): string {
   const characters = Array.from(word);
-  if (CJK_START.test(word))
+  if (CJK_START.test(word)) {
     return characters.length === 1 ? word : getBigrams(characters).join('&');
+  }
   return characters.length <= MAX_INDEXED_PREFIX_LENGTH ? `${word}*` : `${word}:*`;
 }
 

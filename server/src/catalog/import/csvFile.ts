@@ -100,7 +100,8 @@ export async function* readCsv(stream: Readable, layout: CsvLayout): AsyncIterab
     if (rowText.includes('\uFFFD')) {
       throw new Error(`line ${info.lines} is not valid UTF-8; save the file as CSV UTF-8`);
     }
-    if (rowText.trim() !== '')
+    if (rowText.trim() !== '') {
       yield { lineNumber: info.lines, result: parseCsvRow(record, layout) };
+    }
   }
 }

@@ -103,10 +103,12 @@ export async function importCatalog(
   const client = await pool.connect();
   try {
     await acquireImportLock(client);
-    if (files.length > 0)
+    if (files.length > 0) {
       await importBooks(files, { pool, client, childrenOnly, report, onProgress });
-    if (coverDirectory !== undefined)
+    }
+    if (coverDirectory !== undefined) {
       await importCovers(database, coverDirectory, report, onProgress);
+    }
   } finally {
     // Drops the temporary tables, the cursor, the settings and the lock.
     await client.query('discard all').finally(() => client.release());

@@ -7,6 +7,7 @@ import { createBillingDependencies } from '../../src/billing/module.js';
 import type { Environment } from '../../src/config.js';
 import { createReportsDependencies } from '../../src/reports/module.js';
 import { createTestAccount } from '../support/accounts.js';
+import { createInputDirectory } from '../support/createInputDirectory.js';
 import { createTestApp } from '../support/createTestApp.js';
 import { createTransaction } from './appStoreFixtures.js';
 import { APP_APPLE_ID, BUNDLE_ID, createAppleSigner } from './createAppleSigner.js';
@@ -14,6 +15,8 @@ import { submitPurchase } from './requests.js';
 
 const APPLE_VARIABLES = { APPLE_BUNDLE_ID: BUNDLE_ID, APPLE_APP_ID: String(APP_APPLE_ID) };
 const MODEL_VARIABLES = { REPORT_MODEL_URL: 'http://127.0.0.1:1', REPORT_MODEL_NAME: 'model' };
+
+const directory = createInputDirectory();
 
 async function startConfiguredApp(environment: Environment) {
   const app = await createTestApp({
@@ -73,4 +76,22 @@ it.each([
     createBillingDependencies(environment, dependencies);
     createReportsDependencies(environment);
   }).toThrow(expectedName);
+});
+
+it('names GOOGLE_PLAY_KEY_FILE when its private key is truncated', async () => {
+  const { dependencies } = await startConfiguredApp({});
+  const key = {
+    client_email: 'server@oncemore.test',
+    private_key: 'MIIE',
+    token_uri: 'https://oncemore.test/token',
+  };
+  const environment = {
+    GOOGLE_PLAY_PACKAGE_NAME: BUNDLE_ID,
+    GOOGLE_PLAY_KEY_FILE: await directory.writeFile('key.json', JSON.stringify(key)),
+    GOOGLE_PLAY_PUSH_EMAIL: 'push@oncemore.test',
+  };
+
+  expect(() => createBillingDependencies(environment, dependencies)).toThrow(
+    'GOOGLE_PLAY_KEY_FILE',
+  );
 });

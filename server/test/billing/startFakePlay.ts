@@ -37,9 +37,7 @@ export async function startFakePlay(): Promise<FakePlay> {
       packageName: PACKAGE_NAME,
       serviceAccountKey: {
         client_email: SERVICE_ACCOUNT_EMAIL,
-        private_key: serviceAccountKeys.privateKey
-          .export({ type: 'pkcs8', format: 'pem' })
-          .toString(),
+        private_key: serviceAccountKeys.privateKey,
         token_uri: `${url}/token`,
       },
       push: { jwksUrl: `${url}/certs`, audience: PUSH_AUDIENCE, serviceAccountEmail: PUSH_EMAIL },

@@ -4,8 +4,8 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { seedCatalog } from '../../dev/seedCatalog.js';
 import { importCatalog } from '../../src/catalog/import/importCatalog.js';
 import type { ImportReport } from '../../src/catalog/import/report.js';
+import { createInputDirectory } from '../support/createInputDirectory.js';
 import { createTestApp } from '../support/createTestApp.js';
-import { createInputDirectory } from './catalogFiles.js';
 
 const app = await createTestApp();
 const directory = createInputDirectory();

@@ -5,14 +5,9 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { importCatalog, type ImportOptions } from '../../src/catalog/import/importCatalog.js';
 import { formatReport } from '../../src/catalog/import/report.js';
 import { catalogBooks } from '../../src/catalog/schema.js';
+import { createInputDirectory } from '../support/createInputDirectory.js';
 import { createTestApp } from '../support/createTestApp.js';
-import {
-  createInputDirectory,
-  createIsbn,
-  formatAuthor,
-  formatEdition,
-  formatWork,
-} from './catalogFiles.js';
+import { createIsbn, formatAuthor, formatEdition, formatWork } from './dumpLines.js';
 
 const app = await createTestApp();
 const directory = createInputDirectory();

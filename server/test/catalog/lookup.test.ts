@@ -3,8 +3,9 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { seedCatalog } from '../../dev/seedCatalog.js';
 import { importCatalog } from '../../src/catalog/import/importCatalog.js';
+import { createInputDirectory } from '../support/createInputDirectory.js';
 import { createTestApp } from '../support/createTestApp.js';
-import { createInputDirectory, formatEdition } from './catalogFiles.js';
+import { formatEdition } from './dumpLines.js';
 
 const app = await createTestApp();
 const directory = createInputDirectory();

@@ -6,7 +6,7 @@ import { z } from 'zod';
 /** The fields of a service account's JSON key file that authentication uses. */
 export const serviceAccountKeySchema = z.object({
   client_email: z.string(),
-  private_key: z.string(),
+  private_key: z.string().transform((pem) => createPrivateKey(pem)),
   token_uri: z.url(),
 });
 export type ServiceAccountKey = z.infer<typeof serviceAccountKeySchema>;
@@ -20,7 +20,6 @@ const tokenResponseSchema = z.object({ access_token: z.string(), expires_in: z.n
 
 /** Returns a function that gets a Play API access token (RFC 7523) and caches it until it expires. */
 export function createAccessTokenProvider(key: ServiceAccountKey): () => Promise<string> {
-  const privateKey = createPrivateKey(key.private_key);
   let cached: { accessToken: string; expiresAtMs: number } | null = null;
 
   return async function getAccessToken(): Promise<string> {
@@ -32,7 +31,7 @@ export function createAccessTokenProvider(key: ServiceAccountKey): () => Promise
       .setAudience(key.token_uri)
       .setIssuedAt()
       .setExpirationTime('1h')
-      .sign(privateKey);
+      .sign(key.private_key);
     const response = await fetch(key.token_uri, {
       method: 'POST',
       body: new URLSearchParams({

@@ -23,7 +23,7 @@ export function getTotalFacts({ month, totals, previousTotals }: MonthlyStatisti
 
 /**
  * Everything that a report may state. The daily counts are left out: they hold most small numbers,
- * so an invented one would pass validation.
+ * so an invented one would pass validation. So are the readers, whose names must be erasable.
  */
 export function getReportFacts(statistics: MonthlyStatistics): object {
   return {
@@ -35,7 +35,6 @@ export function getReportFacts(statistics: MonthlyStatistics): object {
     newBooks: statistics.newBooks.map(omitBookId),
     moodByTag: statistics.tags,
     timesOfDay: statistics.timesOfDay,
-    readers: statistics.readers,
     formerFavoritesNotReadLately: statistics.formerFavorites.map((book) => ({
       ...omitBookId(book),
       lastReadMonth: formatMonthName(book.lastReadMonth),

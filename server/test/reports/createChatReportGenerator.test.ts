@@ -76,6 +76,10 @@ it('sends no record ids to the model', async () => {
   expect(JSON.stringify(await captureRequest())).not.toContain(MOON_BOOK_ID);
 });
 
+it("sends no member's name to the model", async () => {
+  expect(JSON.stringify(await captureRequest())).not.toContain('Mom');
+});
+
 it('sends the API key as a bearer token', async () => {
   expect(await captureRequest({ apiKey: 'secret' })).toMatchObject({
     headers: { authorization: 'Bearer secret' },

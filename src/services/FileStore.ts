@@ -8,10 +8,15 @@ export interface FileLocation {
   name: string;
 }
 
-/** Holds the files that the user shares. The app empties it at launch. */
-export const EXPORT_DIRECTORY: FileLocation = { directory: 'cache', name: 'exports' };
+/** A file that can be shared. On Android, other apps can be given only files in the cache. */
+export interface ExportLocation extends FileLocation {
+  directory: 'cache';
+}
 
-export function getExportLocation(fileName: string): FileLocation {
+/** Holds the files that the user shares. The app empties it at launch. */
+export const EXPORT_DIRECTORY: ExportLocation = { directory: 'cache', name: 'exports' };
+
+export function getExportLocation(fileName: string): ExportLocation {
   return { ...EXPORT_DIRECTORY, name: `${EXPORT_DIRECTORY.name}/${fileName}` };
 }
 

@@ -1,4 +1,4 @@
-import type { FileLocation } from './FileStore';
+import type { ExportLocation } from './FileStore';
 
 export interface PdfRequest {
   /**
@@ -16,5 +16,5 @@ export interface PdfRequest {
 
 export interface PdfExporter {
   /** Renders the PDF offline and returns its location, for `ShareSheet.shareFile`. */
-  exportPdf(request: PdfRequest): Promise<FileLocation>;
+  exportPdf(request: PdfRequest): Promise<ExportLocation>;
 }

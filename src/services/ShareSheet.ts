@@ -1,7 +1,7 @@
-import type { FileLocation } from './FileStore';
+import type { ExportLocation } from './FileStore';
 
 /** The system's share and print sheet. A call also resolves when the user dismisses the sheet. */
 export interface ShareSheet {
-  shareFile(location: FileLocation, mimeType: string): Promise<void>;
+  shareFile(location: ExportLocation, mimeType: string): Promise<void>;
   shareText(text: string): Promise<void>;
 }

@@ -30,13 +30,14 @@ function encodeContent(data: string, encoding: BufferEncoding): Buffer {
   return Buffer.from(data.replace(/^\uFEFF/, ''), encoding);
 }
 
-function copyFile(sourcePath: string, destinationPath: string): void {
+function moveFile(sourcePath: string, destinationPath: string): void {
   if (files.has(destinationPath)) throw new Error(`File exists: ${destinationPath}`);
   const directoryPath = getParentPath(destinationPath);
   if (directoryPath !== fs.dirs.CacheDir && !hasPath(directoryPath)) {
     throw new Error(`No such directory: ${directoryPath}`);
   }
   files.set(destinationPath, getContent(sourcePath));
+  files.delete(sourcePath);
 }
 
 function createAsync<Parameters extends unknown[], Result>(
@@ -63,11 +64,7 @@ export const fs = {
   appendFile: createAsync((path: string, data: string, encoding: BufferEncoding) => {
     files.set(path, Buffer.concat([getContent(path), encodeContent(data, encoding)]));
   }),
-  cp: createAsync(copyFile),
-  mv: createAsync((sourcePath: string, destinationPath: string) => {
-    copyFile(sourcePath, destinationPath);
-    files.delete(sourcePath);
-  }),
+  mv: createAsync(moveFile),
   unlink: createAsync((path: string) => {
     for (const filePath of [path, ...listDescendants(path)]) files.delete(filePath);
     directories.delete(path);

@@ -6,19 +6,19 @@ import {
   pick,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import ReactNativeBlobUtil from 'react-native-blob-util';
 
 import type { DocumentPicker } from '@/services/DocumentPicker';
 
 import {
   convertUriToPath,
   getAbsolutePath,
+  getByteCount,
   getParentPath,
   moveFile,
   readBinaryFile,
-  readTextFile,
   removePath,
 } from './fileSystem';
+import { readTextFile } from './textFiles';
 
 type DocumentFormat = Parameters<DocumentPicker['pickDocument']>[0];
 
@@ -60,12 +60,6 @@ async function copyToCache(uri: string, format: DocumentFormat): Promise<string>
   // keepLocalCopy creates a new directory for each call.
   await removePath(getParentPath(copyPath));
   return path;
-}
-
-async function getByteCount(path: string): Promise<number> {
-  // Android returns the size as a string, contrary to the declared type.
-  const { size }: { size: number | string } = await ReactNativeBlobUtil.fs.stat(path);
-  return Number(size);
 }
 
 export const documentPicker: DocumentPicker = {

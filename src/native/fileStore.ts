@@ -10,15 +10,13 @@ import {
   getParentPath,
   moveFile,
   readBinaryFile,
-  readTextFile,
   removePath,
 } from './fileSystem';
+import { readTextFile, writeTextFile } from './textFiles';
 
 const { fs } = ReactNativeBlobUtil;
 
 const TEMPORARY_SUFFIX = '.partial';
-const BYTE_ORDER_MARK = '\uFEFF';
-const BYTE_ORDER_MARK_BASE64 = '77u/';
 
 /** Writes to a temporary file first, so that a failed write leaves no truncated file. */
 async function replaceFile(
@@ -33,16 +31,6 @@ async function replaceFile(
   } finally {
     await removePath(temporaryPath);
   }
-}
-
-async function writeTextFile(path: string, text: string): Promise<void> {
-  if (!text.startsWith(BYTE_ORDER_MARK)) {
-    await fs.writeFile(path, text, 'utf8');
-    return;
-  }
-  // NSString drops a leading byte order mark, which Excel needs to detect UTF-8 in a CSV file.
-  await fs.writeFile(path, BYTE_ORDER_MARK_BASE64, 'base64');
-  await fs.appendFile(path, text.slice(BYTE_ORDER_MARK.length), 'utf8');
 }
 
 export const fileStore: FileStore = {

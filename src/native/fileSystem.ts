@@ -24,12 +24,8 @@ export function convertUriToPath(uri: string): string {
   return decodeURIComponent(uri.replace(/^file:\/\//, ''));
 }
 
-/** Reads the file in one call, because the library's streams can split a multi-byte character. */
-export async function readTextFile(path: string): Promise<string> {
-  const text: unknown = await fs.readFile(path, 'utf8');
-  // iOS resolves to no value for invalid UTF-8. Android substitutes U+FFFD.
-  if (typeof text !== 'string') throw new Error(`The file at ${path} is not valid UTF-8.`);
-  return text.replace(/^\uFEFF/, '');
+export async function getByteCount(path: string): Promise<number> {
+  return (await fs.stat(path)).size;
 }
 
 export async function readBinaryFile(path: string): Promise<Uint8Array> {

@@ -53,7 +53,7 @@ export const fs = {
   ls: createAsync((path: string) =>
     listDescendants(path).map((filePath) => filePath.slice(path.length + 1)),
   ),
-  stat: createAsync((path: string) => ({ size: String(getContent(path).length) })),
+  stat: createAsync((path: string) => ({ size: getContent(path).length })),
   readFile: createAsync((path: string, encoding: BufferEncoding) =>
     getContent(path).toString(encoding),
   ),
@@ -63,6 +63,9 @@ export const fs = {
   }),
   appendFile: createAsync((path: string, data: string, encoding: BufferEncoding) => {
     files.set(path, Buffer.concat([getContent(path), encodeContent(data, encoding)]));
+  }),
+  slice: createAsync((sourcePath: string, destinationPath: string, start: number, end: number) => {
+    files.set(destinationPath, getContent(sourcePath).subarray(start, end));
   }),
   mv: createAsync(moveFile),
   unlink: createAsync((path: string) => {

@@ -6,6 +6,7 @@ import Sortable from 'react-native-sortables';
 import { Touchable } from '@/components/Touchable';
 import type { Book } from '@/domain/records';
 import { BookCover } from '@/features/books/BookCover';
+import { useApp } from '@/state/AppContext';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/tokens';
 
@@ -30,6 +31,7 @@ export function ReorderGrid({
   onDrop,
 }: ReorderGridProps): ReactElement {
   const styles = useStyles();
+  const { haptics } = useApp().services;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const hasScrolledRef = useRef(false);
   const { width } = useWindowDimensions();
@@ -73,7 +75,8 @@ export function ReorderGrid({
         keyExtractor={(book) => book.id}
         renderItem={renderCell}
         scrollableRef={scrollRef}
-        hapticsEnabled
+        // The library's `hapticsEnabled` vibrates even if Android's touch feedback is off.
+        onDragStart={() => haptics.playTick()}
         onDragEnd={({ key, toIndex }) => onDrop(key, toIndex)}
       />
     </Animated.ScrollView>

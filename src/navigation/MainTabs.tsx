@@ -36,12 +36,13 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   return <TabBar tabs={TABS} selectedKey={selectedKey} onSelect={selectTab} />;
 }
 
+/**
+ * Do not set `freezeOnBlur`. After two quick tab presses, react-native-screens 4.31 freezes a tab
+ * before it has deactivated the native screen, which then stays on top.
+ */
 export function MainTabs(): ReactElement {
   return (
-    <Tabs.Navigator
-      tabBar={renderTabBar}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-    >
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {TABS.map(({ key, screen }) => (
         <Tabs.Screen key={key} name={key} component={screen} />
       ))}

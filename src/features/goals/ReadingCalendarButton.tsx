@@ -14,8 +14,9 @@ import {
   DAYS_PER_WEEK,
   getReadingCalendar,
 } from '@/domain/goals/readingCalendar';
+import { useLibraryWhileFocused } from '@/features/shell/useLibraryWhileFocused';
 import { useApp } from '@/state/AppContext';
-import { useLibrary, useSelectedChildShelf, useToday } from '@/state/hooks';
+import { useSelectedChildShelf, useToday } from '@/state/hooks';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -35,7 +36,7 @@ export function ReadingCalendarButton(): ReactElement {
   const { child, shelf } = useSelectedChildShelf();
   const { dateFormatter } = useApp();
   const { colors } = useTheme();
-  const library = useLibrary((current) => current);
+  const library = useLibraryWhileFocused();
   const today = useToday();
   const { startDate, readingCounts, readingDayCount } = useMemo(
     () => getReadingCalendar(library, shelf.id, today),

@@ -12,14 +12,15 @@ import { ChildSwitcher } from '@/features/children/ChildSwitcher';
 import { GoalCard } from '@/features/goals/GoalCard';
 import { ShelfHistory } from '@/features/goals/ShelfHistory';
 import { useGoalSheets } from '@/features/goals/useGoalSheets';
-import { useCanEditShelf, useLibrary, useSelectedChildShelf, useToday } from '@/state/hooks';
+import { useLibraryWhileFocused } from '@/features/shell/useLibraryWhileFocused';
+import { useCanEditShelf, useSelectedChildShelf, useToday } from '@/state/hooks';
 import { spacing } from '@/theme/tokens';
 
 export function GoalsScreen(): ReactElement {
   const selected = useSelectedChildShelf();
   const selectedShelfId = selected.shelf.id;
   const canEditSelected = useCanEditShelf(selectedShelfId);
-  const library = useLibrary((current) => current);
+  const library = useLibraryWhileFocused();
   const today = useToday();
   const { sheets, openSheet } = useGoalSheets();
   const [isMenuOpen, setIsMenuOpen] = useState(false);

@@ -18,15 +18,16 @@ import { ChildSwitcher } from '@/features/children/ChildSwitcher';
 import { describePeriod, PERIOD_OPTIONS } from '@/features/ranking/rankingLabels';
 import { RankingRow } from '@/features/ranking/RankingRow';
 import { TopBookCard } from '@/features/ranking/TopBookCard';
+import { useLibraryWhileFocused } from '@/features/shell/useLibraryWhileFocused';
 import { useApp } from '@/state/AppContext';
-import { useLibrary, useNow, useSelectedChildShelf } from '@/state/hooks';
+import { useNow, useSelectedChildShelf } from '@/state/hooks';
 import { spacing } from '@/theme/tokens';
 
 export function RankingScreen(): ReactElement {
   const navigation = useNavigation();
   const { dateFormatter } = useApp();
   const { child, shelf } = useSelectedChildShelf();
-  const library = useLibrary((current) => current);
+  const library = useLibraryWhileFocused();
   const now = useNow();
   const [period, setPeriod] = useState<RankingPeriod>('all');
   const listRef = useRef<FlashListRef<RankedBook>>(null);

@@ -31,30 +31,26 @@ export async function computeStatistics(
   const readingFigures = sql`count(*) as "readingCount", round(avg(mood), 1) as "averageMood"`;
 
   const { rows } = await database.execute(sql`
-    with live_books as materialized (
-      select id, title, tags, list, note, added_at from books
-      where shelf_id = ${shelfId} and not deleted
+    with live_books as not materialized (
+      select * from books where shelf_id = ${shelfId} and not deleted
     ),
-    history as materialized (
-      select book_id, read_at, mood, created_by from readings
-      where shelf_id = ${shelfId} and not deleted and read_at < ${monthEnd}
-        and book_id in (select id from live_books)
+    live_readings as not materialized (
+      select * from readings where shelf_id = ${shelfId} and not deleted
     ),
-    this_month as (
-      select *, read_at at time zone ${timeZone} as local_time from history
-      where read_at >= ${monthStart}
+    two_months as (
+      select book_id, title, tags, read_at, mood, created_by,
+        read_at at time zone ${timeZone} as local_time
+      from live_readings join live_books on live_books.id = book_id
+      where read_at >= ${previousStart} and read_at < ${monthEnd}
     ),
-    previous_month as (
-      select *, read_at at time zone ${timeZone} as local_time from history
-      where read_at >= ${previousStart} and read_at < ${monthStart}
-    ),
+    this_month as not materialized (select * from two_months where read_at >= ${monthStart}),
+    previous_month as (select * from two_months where read_at < ${monthStart}),
     earlier_books as (
-      select book_id, count(*) as reading_count, max(read_at) as last_read_at from history
+      select book_id, count(*) as reading_count, max(read_at) as last_read_at from live_readings
       where read_at < ${monthStart} group by book_id
     ),
     read_books as (
-      select book_id as "bookId", title, ${readingFigures}
-      from this_month join live_books on id = book_id group by book_id, title
+      select book_id as "bookId", title, ${readingFigures} from this_month group by book_id, title
     ),
     new_books as (
       select * from read_books
@@ -86,7 +82,7 @@ export async function computeStatistics(
       array(
         select to_json(item) from (
           select mode() within group (order by tag) as tag, ${readingFigures}
-          from this_month join live_books on id = book_id, unnest(tags) as tag
+          from this_month, unnest(tags) as tag
           group by lower(tag) having count(mood) >= ${MIN_SAMPLE_SIZE}
         ) item order by "averageMood" desc, "readingCount" desc, tag limit ${LIST_LENGTH}
       ) as tags,

@@ -58,3 +58,12 @@ it('creates a missing development database', async () => {
   const { rows } = await pool.query('select current_database() as name').finally(() => pool.end());
   expect(rows).toEqual([{ name: database.name }]);
 });
+
+it('turns off JIT compilation on each connection', async () => {
+  const app = await createTestApp();
+  onTestFinished(app.close);
+
+  const { rows } = await app.database.execute(sql`show jit`);
+
+  expect(rows).toEqual([{ jit: 'off' }]);
+});

@@ -2,7 +2,8 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Queryable } from '../database/connection.js';
 import { shelfMembers } from '../sharing/schema.js';
-import { deleteShelf, eraseShelf, lockShelves } from '../sync/shelves.js';
+import { lockShelves } from '../sync/shelfHead.js';
+import { deleteShelf, eraseShelf } from '../sync/shelves.js';
 import { lockAccount } from './accounts.js';
 import { users } from './schema.js';
 

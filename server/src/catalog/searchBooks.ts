@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import type { Queryable } from '../database/connection.js';
+import type { Database, Queryable } from '../database/connection.js';
 import { normalizeIsbn } from './isbn.js';
 import {
   type CatalogBook,
@@ -16,9 +16,8 @@ export const MAX_RESULT_COUNT = 20;
 const EXACT_TITLE_CANDIDATE_COUNT = 10;
 const KEYWORD_CANDIDATE_COUNT = 200;
 
-// JIT compilation takes longer than these queries, and the default page cost assumes a hard disk.
+// The default page cost assumes a hard disk.
 const SEARCH_SETTINGS = sql`
-  set local jit = off;
   set local max_parallel_workers_per_gather = 0;
   set local random_page_cost = 1.1;
   set local work_mem = '32MB';
@@ -43,7 +42,7 @@ async function findCandidates(database: Queryable, query: string): Promise<Catal
 }
 
 /** Searches by title and author words, or by ISBN when the query is one. */
-export async function searchBooks(database: Queryable, query: string): Promise<CatalogBook[]> {
+export async function searchBooks(database: Database, query: string): Promise<CatalogBook[]> {
   const isbn = normalizeIsbn(query);
   if (isbn !== null) {
     const book = await findBookByIsbn(database, isbn);

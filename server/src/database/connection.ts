@@ -1,14 +1,28 @@
+import type { ExtractTablesWithRelations } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import type { PgDatabase, PgTransaction, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
+type NoSchema = Record<string, never>;
+type Transaction = PgTransaction<
+  NodePgQueryResultHKT,
+  NoSchema,
+  ExtractTablesWithRelations<NoSchema>
+> & { $client: pg.PoolClient };
+
+export interface Database extends NodePgDatabase {
+  $client: pg.Pool;
+  transaction<Result>(
+    callback: (transaction: Transaction) => Promise<Result>,
+    config?: PgTransactionConfig,
+  ): Promise<Result>;
+}
 
 /** The database or an open transaction. */
-export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+export type Queryable = PgDatabase<NodePgQueryResultHKT> & { $client: pg.Pool | pg.PoolClient };
 
-const CASING = 'snake_case';
+export const CASING = 'snake_case';
 const CONNECTION_TIMEOUT_MS = 5_000;
 
 export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
@@ -17,6 +31,9 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // A high cost estimate starts JIT compilation, which takes longer than any of these queries.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits the hook.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // A PostgreSQL restart emits 'error' on each client, and again on the pool for idle clients.
   // An event without a listener ends the process. The pool replaces the clients on demand.
@@ -28,16 +45,18 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  const database = drizzle({ client: pool, casing: CASING });
   // Drizzle 0.45 does not release a pooled client whose BEGIN fails, as it does on a dead
   // connection, so a failover would exhaust the pool. Given a client, it leaves the release to us.
-  database.transaction = async (callback, config) => {
+  const runTransaction: Database['transaction'] = async (callback, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle({ client, casing: CASING }).transaction(callback, config);
+      return await drizzle({ client, casing: CASING }).transaction(
+        (transaction) => callback(Object.assign(transaction, { $client: client })),
+        config,
+      );
     } finally {
       client.release();
     }
   };
-  return database;
+  return Object.assign(drizzle({ client: pool, casing: CASING }), { transaction: runTransaction });
 }

@@ -18,7 +18,7 @@ import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import { authorizeShelf } from '../sharing/authorizeShelf.js';
 import { books } from '../sync/schema.js';
-import { lockShelves } from '../sync/shelves.js';
+import { lockShelf } from '../sync/shelfHead.js';
 import { photos } from './schema.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -58,7 +58,7 @@ export async function storePhoto(
 ): Promise<void> {
   await database.transaction(async (transaction) => {
     await lockAccount(transaction, userId);
-    await lockShelves(transaction, [key.shelfId]);
+    await lockShelf(transaction, key.shelfId);
     await authorizeShelf(transaction, userId, key.shelfId, 'partner');
     if ((await transaction.$count(photos, isPhoto(key))) > 0) return;
 

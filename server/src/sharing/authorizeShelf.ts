@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database/connection.js';
+import { prepareStatement } from '../database/preparedStatement.js';
 import { ApiError } from '../http/errors.js';
 import { isShelfDeleted } from '../sync/shelves.js';
 import { isRoleAtLeast, type Role } from './roles.js';
@@ -9,16 +10,19 @@ import { formerMembers, shelfMembers } from './schema.js';
 /** For a route's `errors`: the 403 codes that an account without a role on the shelf receives. */
 export const NON_MEMBER_ERRORS = '`not_member`, `member_removed`, `shelf_deleted`';
 
+const selectRole = prepareStatement<{ shelfId: string; userId: string }, { role: Role }>(
+  'select_role',
+  sql`select role from ${shelfMembers}
+    where shelf_id = ${sql.placeholder('shelfId')} and user_id = ${sql.placeholder('userId')}`,
+);
+
 export async function findRole(
   database: Queryable,
   userId: string,
   shelfId: string,
 ): Promise<Role | undefined> {
-  const [member] = await database
-    .select({ role: shelfMembers.role })
-    .from(shelfMembers)
-    .where(and(eq(shelfMembers.shelfId, shelfId), eq(shelfMembers.userId, userId)));
-  return member?.role;
+  const { rows } = await selectRole(database, { shelfId, userId });
+  return rows[0]?.role;
 }
 
 async function createNonMemberError(

@@ -5,7 +5,7 @@ import { generateInviteCode, hashCode } from '../accounts/codes.js';
 import { users } from '../accounts/schema.js';
 import type { Queryable } from '../database/connection.js';
 import { ApiError } from '../http/errors.js';
-import { lockShelves } from '../sync/shelves.js';
+import { lockShelves } from '../sync/shelfHead.js';
 import { authorizeShelf } from './authorizeShelf.js';
 import { admitMember } from './members.js';
 import type { AssignableRole, Role } from './roles.js';

@@ -3,7 +3,7 @@ import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/schema.js';
 import type { Queryable } from '../database/connection.js';
 import { ApiError } from '../http/errors.js';
-import { lockShelves } from '../sync/shelves.js';
+import { lockShelf } from '../sync/shelfHead.js';
 import { authorizeShelf, findRole } from './authorizeShelf.js';
 import { type AssignableRole, isRoleAtLeast, type Role } from './roles.js';
 import { formerMembers, invites, inviteShelves, shelfMembers } from './schema.js';
@@ -99,7 +99,7 @@ async function prepareMemberChange(
   minimumRole: Role,
   { shelfId, userId }: MemberKey,
 ): Promise<Exclude<Role, 'owner'>> {
-  await lockShelves(transaction, [shelfId]);
+  await lockShelf(transaction, shelfId);
   await authorizeShelf(transaction, callerId, shelfId, minimumRole);
   const role = await findRole(transaction, userId, shelfId);
   if (role === undefined) {

@@ -1,10 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database/connection.js';
+import { prepareStatement } from '../database/preparedStatement.js';
 import { ApiError } from '../http/errors.js';
 import { idSchema } from './records.js';
 import { shelfWrites } from './schema.js';
-import type { ShelfHead } from './shelves.js';
+import type { ShelfHead } from './shelfHead.js';
 
 /** `writeId` names the shelf's latest write when the cursor was issued. */
 export function formatCursor(revision: number, writeId: string): string {
@@ -19,11 +20,17 @@ export function createUnknownCursorError(): ApiError {
   );
 }
 
+const selectWrite = prepareStatement<{ shelfId: string; id: string }>(
+  'select_write',
+  sql`select from ${shelfWrites}
+    where shelf_id = ${sql.placeholder('shelfId')} and id = ${sql.placeholder('id')}`,
+);
+
 async function isKnownWrite(database: Queryable, head: ShelfHead, id: string): Promise<boolean> {
   if (id === head.writeId) return true;
   if (!idSchema.safeParse(id).success) return false;
-  const isWrite = and(eq(shelfWrites.shelfId, head.shelfId), eq(shelfWrites.id, id));
-  return (await database.$count(shelfWrites, isWrite)) > 0;
+  const { rowCount } = await selectWrite(database, { shelfId: head.shelfId, id });
+  return rowCount === 1;
 }
 
 /** Returns the cursor's revision, or throws a 409 if this database never issued the cursor. */

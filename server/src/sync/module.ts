@@ -12,7 +12,7 @@ import { formatCursor } from './cursor.js';
 import { syncRequestSchema, syncResponseSchema } from './protocol.js';
 import { idSchema } from './records.js';
 import { shelves } from './schema.js';
-import { eraseDeletedShelves, shelfHeadColumns } from './shelves.js';
+import { eraseDeletedShelves } from './shelves.js';
 import { syncShelf } from './syncShelf.js';
 
 const MAX_SYNC_REQUEST_BYTES = 2_000_000;
@@ -43,7 +43,12 @@ const listShelvesRoute = defineRoute({
   },
   handler: async ({ dependencies, session }) => {
     const rows = await dependencies.database
-      .select({ ...shelfHeadColumns, role: shelfMembers.role })
+      .select({
+        shelfId: shelves.id,
+        role: shelfMembers.role,
+        revision: shelves.headRevision,
+        writeId: shelves.headWriteId,
+      })
       .from(shelfMembers)
       .innerJoin(shelves, eq(shelves.id, shelfMembers.shelfId))
       .where(eq(shelfMembers.userId, session.userId))

@@ -49,6 +49,7 @@ export function createRejection(
   return { recordType, id: record.id, code, message };
 }
 
+const compiledChangeSchema = z.compile(changeSchema, { strict: true });
 const identifiedRecordSchema = z.object({ id: z.string() });
 
 export interface ParsedChanges {
@@ -61,7 +62,7 @@ export function parseChanges(inputs: SyncRequest['changes']): ParsedChanges {
   const changesByKey = new Map<string, Change>();
   const rejections: Rejection[] = [];
   for (const input of inputs) {
-    const { data: change, error } = changeSchema.safeParse(input);
+    const { data: change, error } = compiledChangeSchema.safeParse(input);
     if (error) {
       rejections.push({
         recordType: input.recordType,

@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database/connection.js';
+import { prepareStatement } from '../database/preparedStatement.js';
 import { MAX_PAGE_BYTES, MAX_PAGE_RECORD_COUNT } from './protocol.js';
-import { getShelfIdColumn, getVersionQuery, type VersionRow } from './recordQueries.js';
+import { buildVersionQuery, getShelfIdColumn, type VersionRow } from './recordQueries.js';
 import { type Change, createChange, RECORD_TYPES } from './records.js';
 import type { RevisionRange } from './writeChanges.js';
 
@@ -20,24 +21,23 @@ export interface Page {
   revision: number;
 }
 
-async function selectRange(
-  database: Queryable,
-  { shelfId, range, skippedRange }: PageQuery,
-  limit: number,
-): Promise<VersionRow[]> {
-  const branches = RECORD_TYPES.map(
-    (recordType) => sql`(
-      ${getVersionQuery(recordType)}
-      where ${getShelfIdColumn(recordType)} = ${shelfId}
-        and revision > ${range.after} and revision <= ${range.last}
-        and (revision <= ${skippedRange.after} or revision > ${skippedRange.last})
-      order by revision limit ${limit})`,
-  );
-  const { rows }: { rows: object[] } = await database.execute(
-    sql`${sql.join(branches, sql` union all `)} order by revision limit ${limit}`,
-  );
-  return rows as VersionRow[];
-}
+// The row after a full page tells where the page ends.
+const pageLimit = sql.raw(`order by revision limit ${MAX_PAGE_RECORD_COUNT + 1}`);
+
+const rangeQueries = RECORD_TYPES.map(
+  (recordType) => sql`(
+    ${buildVersionQuery(recordType)}
+    where ${getShelfIdColumn(recordType)} = ${sql.placeholder('shelfId')}
+      and revision > ${sql.placeholder('after')} and revision <= ${sql.placeholder('last')}
+      and (revision <= ${sql.placeholder('skippedAfter')}
+        or revision > ${sql.placeholder('skippedLast')})
+    ${pageLimit})`,
+);
+
+const selectRange = prepareStatement<
+  { shelfId: string; after: number; last: number; skippedAfter: number; skippedLast: number },
+  VersionRow
+>('select_range', sql`${sql.join(rangeQueries, sql` union all `)} ${pageLimit}`);
 
 function measureBytes(value: unknown): number {
   return Buffer.byteLength(JSON.stringify(value));
@@ -48,14 +48,20 @@ function measureBytes(value: unknown): number {
  * committed, and a concurrent write only moves a record beyond the range, to a later page.
  */
 export async function readPage(database: Queryable, query: PageQuery): Promise<Page> {
-  const { range, skippedRange, reservedChanges } = query;
+  const { shelfId, range, skippedRange, reservedChanges } = query;
   const isAllSkipped = range.after === skippedRange.after && range.last === skippedRange.last;
   if (range.after === range.last || isAllSkipped) return { changes: [], revision: range.last };
 
+  const { rows } = await selectRange(database, {
+    shelfId,
+    ...range,
+    skippedAfter: skippedRange.after,
+    skippedLast: skippedRange.last,
+  });
   const limit = MAX_PAGE_RECORD_COUNT - reservedChanges.length;
   const changes: Change[] = [];
   let byteCount = measureBytes(reservedChanges);
-  for (const { recordType, record, revision } of await selectRange(database, query, limit + 1)) {
+  for (const { recordType, record, revision } of rows) {
     const change = createChange(recordType, record);
     byteCount += measureBytes(change) + ','.length;
     if (changes.length === limit || byteCount > MAX_PAGE_BYTES) {

@@ -1,7 +1,7 @@
 import type { SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../database/connection.js';
-import { isAnyOf, recordTables, selectVersions, type StoredVersion } from './recordQueries.js';
+import { selectVersions, selectVersionsByIds, type StoredVersion } from './recordQueries.js';
 import type { RecordsByType, RecordType } from './records.js';
 
 export interface DraftVersion<Item> {
@@ -20,11 +20,13 @@ export class RecordDraft<Type extends RecordType> {
     private readonly shelfId: string,
   ) {}
 
+  private addStoredVersions(versions: StoredVersion<RecordsByType[Type]>[]): void {
+    for (const version of versions) this.storedVersions.set(version.record.id, version);
+  }
+
   /** Reads the stored versions that match `condition`, on any shelf. */
   async load(condition: SQL | undefined): Promise<void> {
-    for (const version of await selectVersions(this.transaction, this.recordType, condition)) {
-      this.storedVersions.set(version.record.id, version);
-    }
+    this.addStoredVersions(await selectVersions(this.transaction, this.recordType, condition));
   }
 
   async loadByIds(ids: string[]): Promise<void> {
@@ -32,7 +34,9 @@ export class RecordDraft<Type extends RecordType> {
       (id) => !this.storedVersions.has(id) && !this.newVersions.has(id),
     );
     if (missingIds.length === 0) return;
-    await this.load(isAnyOf(recordTables[this.recordType].id, missingIds));
+    this.addStoredVersions(
+      await selectVersionsByIds(this.transaction, this.recordType, missingIds),
+    );
   }
 
   isOnAnotherShelf(id: string): boolean {

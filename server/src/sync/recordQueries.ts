@@ -1,9 +1,10 @@
-import { getTableColumns, getTableName, is, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, is, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { type PgColumn, PgTimestamp } from 'drizzle-orm/pg-core';
 
 import type { Queryable } from '../database/connection.js';
-import { RECORD_TYPES, recordSchemas, type RecordsByType, type RecordType } from './records.js';
+import { prepareStatement } from '../database/preparedStatement.js';
+import { mapRecordTypes, recordSchemas, type RecordsByType, type RecordType } from './records.js';
 import { books, children, externalCounts, goals, readings, shelves } from './schema.js';
 
 export const recordTables = {
@@ -29,20 +30,27 @@ export type VersionRow<Type extends RecordType = RecordType> = StoredVersion<
   revision: string;
 };
 
-type StatementPart = 'select' | 'insert' | 'definitions' | 'onConflict';
-
 export function getShelfIdColumn(recordType: RecordType): PgColumn {
   return recordType === 'shelf' ? shelves.id : recordTables[recordType].shelfId;
 }
 
 /** Binds `values` as one array. Drizzle's `inArray` binds a parameter for each value. */
 export function isAnyOf(column: PgColumn, values: string[]): SQL {
-  // The subquery hides the values from the planner, which would estimate each of them in turn.
-  const arrayType = sql.raw(`${column.getSQLType()}[]`);
-  return sql`${column} = any((select ${sql.param([...new Set(values)])}::${arrayType})::${arrayType})`;
+  return sql`${column} = any(${sql.param(values)})`;
 }
 
-function getColumnName(fieldName: string): string {
+/**
+ * Runs `query` for each id of the placeholder `ids`. The `limit` makes PostgreSQL plan one index
+ * lookup for each. For `= any` it can plan a table scan, and keep that plan as the table grows.
+ */
+export function buildLookupByIds(query: SQL): SQL {
+  // The subquery hides the array's length, which would cause a new plan on every execution.
+  return sql`
+    select found.* from unnest((select ${sql.placeholder('ids')}::uuid[])) as requested_id,
+      lateral (${query} where id = requested_id limit 1) as found`;
+}
+
+export function getColumnName(fieldName: string): string {
   return `"${toSnakeCase(fieldName)}"`;
 }
 
@@ -57,72 +65,41 @@ function buildRecordJson(recordType: RecordType): string {
   return `json_build_object(${fields.join(', ')})`;
 }
 
-function buildStatementParts(recordType: RecordType): Record<StatementPart, SQL> {
-  const table = recordTables[recordType];
-  const tableName = `"${getTableName(table)}"`;
-  const columns = Object.entries<PgColumn>(getTableColumns(table));
-  const names = columns.map(([name]) => getColumnName(name));
-  const definitions = columns.map(([name, column]) => `"${name}" ${column.getSQLType()}`);
-  return {
-    select: sql.raw(`
-      select '${recordType}' as "recordType", ${buildRecordJson(recordType)} as record,
-        ${recordType === 'shelf' ? 'id' : 'shelf_id'} as "shelfId", revision,
-        writer_session_id as "writerSessionId"
-      from ${tableName}`),
-    insert: sql.raw(`insert into ${tableName} (${names.join(', ')})`),
-    definitions: sql.raw(definitions.join(', ')),
-    onConflict: sql.raw(`
-      on conflict (id) do update set ${names.map((name) => `${name} = excluded.${name}`).join(', ')}
-      where ${tableName}.shelf_id = excluded.shelf_id`),
-  };
+/**
+ * A query without a `where` clause that returns `VersionRow`s. Its raw parts hold only names from
+ * the schema.
+ */
+export function buildVersionQuery(recordType: RecordType): SQL {
+  return sql`
+    select ${sql.raw(`'${recordType}'`)} as "recordType",
+      ${sql.raw(buildRecordJson(recordType))} as record,
+      ${getShelfIdColumn(recordType)} as "shelfId", revision,
+      writer_session_id as "writerSessionId"
+    from ${recordTables[recordType]}`;
 }
 
-// Built once from the schema: building these queries and mapping their rows with Drizzle was the
-// largest CPU cost of a sync request. They hold only names from the schema; values are parameters.
-const statementParts = Object.fromEntries(
-  RECORD_TYPES.map((recordType) => [recordType, buildStatementParts(recordType)]),
-) as Record<RecordType, Record<StatementPart, SQL>>;
-
-/** A query without a `where` clause that returns `VersionRow`s. */
-export function getVersionQuery(recordType: RecordType): SQL {
-  return statementParts[recordType].select;
-}
+const lookupStatements = mapRecordTypes((recordType) =>
+  prepareStatement<{ ids: string[] }, VersionRow>(
+    `select_${recordType}_by_ids`,
+    buildLookupByIds(buildVersionQuery(recordType)),
+  ),
+);
 
 export async function selectVersions<Type extends RecordType>(
   database: Queryable,
   recordType: Type,
   condition: SQL | undefined,
 ): Promise<VersionRow<Type>[]> {
-  const query = sql`${getVersionQuery(recordType)} where ${condition}`;
+  const query = sql`${buildVersionQuery(recordType)} where ${condition}`;
   const { rows }: { rows: object[] } = await database.execute(query);
   return rows as VersionRow<Type>[];
 }
 
-/** Inserts or replaces `versions` with one statement and one JSON parameter. */
-export async function upsertVersions(
-  transaction: Queryable,
-  recordType: Exclude<RecordType, 'shelf'>,
-  versions: (StoredVersion<object> & { revision: number; isFirstVersion: boolean })[],
-): Promise<void> {
-  if (versions.length === 0) return;
-  const { insert, definitions, onConflict } = statementParts[recordType];
-  const rows = JSON.stringify(
-    versions.map(({ record, shelfId, revision, writerSessionId }) => ({
-      shelfId,
-      revision,
-      writerSessionId,
-      ...record,
-    })),
-  );
-  // A plain insert is faster. If another shelf inserted an id concurrently, it fails as well.
-  const conflictClause = versions.every(({ isFirstVersion }) => isFirstVersion)
-    ? sql``
-    : onConflict;
-  const { rowCount } = await transaction.execute(
-    sql`${insert} select * from json_to_recordset(${rows}) as sent(${definitions}) ${conflictClause}`,
-  );
-  if (rowCount !== versions.length) {
-    // The retry of this request finds the other shelf's row and rejects the record.
-    throw new Error(`Another shelf concurrently inserted the id of a sent ${recordType} record.`);
-  }
+export async function selectVersionsByIds<Type extends RecordType>(
+  database: Queryable,
+  recordType: Type,
+  ids: string[],
+): Promise<VersionRow<Type>[]> {
+  const { rows } = await lookupStatements[recordType](database, { ids });
+  return rows as VersionRow<Type>[];
 }

@@ -115,6 +115,13 @@ export type ExternalCount = RecordsByType['externalCount'];
 /** Each type follows the types that it references. */
 export const RECORD_TYPES = Object.keys(recordSchemas) as RecordType[];
 
+export function mapRecordTypes<Value>(
+  createValue: (recordType: RecordType) => Value,
+): Record<RecordType, Value> {
+  const entries = RECORD_TYPES.map((recordType) => [recordType, createValue(recordType)]);
+  return Object.fromEntries(entries) as Record<RecordType, Value>;
+}
+
 export const changeSchema = z
   .discriminatedUnion('recordType', [
     z.object({ recordType: z.literal('child'), record: childSchema }),
@@ -143,6 +150,12 @@ export function listRecordsOfType<Type extends RecordType>(
   return changes
     .filter((change) => change.recordType === recordType)
     .map((change) => change.record as RecordsByType[Type]);
+}
+
+export function groupIdsByType(changes: Change[]): Record<RecordType, Set<string>> {
+  const ids = mapRecordTypes(() => new Set<string>());
+  for (const { recordType, record } of changes) ids[recordType].add(record.id);
+  return ids;
 }
 
 export function getChangeKey({ recordType, record }: Change): string {

@@ -1,6 +1,7 @@
 import { and, gt, not, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database/connection.js';
+import { prepareStatement } from '../database/preparedStatement.js';
 import type { Role } from '../sharing/roles.js';
 import {
   addDetailsToTarget,
@@ -10,7 +11,7 @@ import {
 } from './mergeBooks.js';
 import { createRejection, type Rejection } from './protocol.js';
 import { createShelfDraft, type RecordDraft, type ShelfDraft } from './recordDraft.js';
-import { isAnyOf } from './recordQueries.js';
+import { buildLookupByIds, isAnyOf } from './recordQueries.js';
 import {
   type Book,
   type Change,
@@ -78,16 +79,20 @@ function findRejection(
   return null;
 }
 
+const selectLiveBookIds = prepareStatement<{ ids: string[]; shelfId: string }, { id: string }>(
+  'select_live_book_ids',
+  sql`
+    select id from (${buildLookupByIds(sql`select id, shelf_id, deleted from ${books}`)}) as book
+    where shelf_id = ${sql.placeholder('shelfId')} and not deleted`,
+);
+
 async function findLiveBookIds(
   { transaction, shelfId }: WriteContext,
   bookIds: string[],
 ): Promise<Set<string>> {
   if (bookIds.length === 0) return new Set();
-  // Comparing the shelf here keeps the planner from scanning the whole shelf for the ids.
-  const { rows } = await transaction.execute<{ id: string; shelfId: string }>(sql`
-    select id, shelf_id as "shelfId" from ${books}
-    where ${isAnyOf(books.id, bookIds)} and not deleted`);
-  return new Set(rows.filter((row) => row.shelfId === shelfId).map(({ id }) => id));
+  const { rows } = await selectLiveBookIds(transaction, { ids: [...new Set(bookIds)], shelfId });
+  return new Set(rows.map(({ id }) => id));
 }
 
 /** The added millisecond makes the restored version win over the deletion everywhere. */

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 
 import { lockAccount } from '../accounts/accounts.js';
 import type { Queryable } from '../database/connection.js';
@@ -8,48 +8,6 @@ import { deletedShelves, shelves } from './schema.js';
 
 export const MAX_OWNED_SHELF_COUNT = 20;
 const DELETED_SHELF_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
-
-/** The latest state of a shelf's history. */
-export interface ShelfHead {
-  shelfId: string;
-  childId: string;
-  revision: number;
-  writeId: string;
-}
-
-export const shelfHeadColumns = {
-  shelfId: shelves.id,
-  childId: shelves.childId,
-  revision: shelves.headRevision,
-  writeId: shelves.headWriteId,
-};
-
-export async function findShelfHead(
-  database: Queryable,
-  shelfId: string,
-): Promise<ShelfHead | undefined> {
-  const [head] = await database
-    .select(shelfHeadColumns)
-    .from(shelves)
-    .where(eq(shelves.id, shelfId));
-  return head;
-}
-
-/**
- * Serializes all changes to the shelves' records and members until the transaction ends. Locking
- * in id order prevents a deadlock between two transactions that lock the same shelves.
- */
-export async function lockShelves(
-  transaction: Queryable,
-  shelfIds: string[],
-): Promise<ShelfHead[]> {
-  return transaction
-    .select(shelfHeadColumns)
-    .from(shelves)
-    .where(inArray(shelves.id, shelfIds))
-    .orderBy(shelves.id)
-    .for('no key update');
-}
 
 export async function isShelfDeleted(database: Queryable, shelfId: string): Promise<boolean> {
   return (await database.$count(deletedShelves, eq(deletedShelves.id, shelfId))) > 0;

@@ -13,15 +13,9 @@ import {
   type SyncResponse,
 } from './protocol.js';
 import { readPage } from './readPage.js';
-import { type Change, getChangeKey, listRecordsOfType, SCHEMA_VERSION } from './records.js';
-import {
-  createShelf,
-  findShelfHead,
-  isShelfDeleted,
-  lockShelves,
-  MAX_OWNED_SHELF_COUNT,
-  type ShelfHead,
-} from './shelves.js';
+import { type Change, groupIdsByType, listRecordsOfType, SCHEMA_VERSION } from './records.js';
+import { findShelfHead, lockShelf, type ShelfHead } from './shelfHead.js';
+import { createShelf, isShelfDeleted, MAX_OWNED_SHELF_COUNT } from './shelves.js';
 import { writeChanges, type WriteResult } from './writeChanges.js';
 
 interface Access {
@@ -85,11 +79,11 @@ async function pushChanges(
   now: Date,
 ): Promise<Outcome> {
   const { shelfId } = request;
-  let [lockedHead] = await lockShelves(transaction, [shelfId]);
+  let lockedHead = await lockShelf(transaction, shelfId);
   if (!lockedHead && request.cursor === null && !(await isShelfDeleted(transaction, shelfId))) {
     const rejections = await createSentShelf(transaction, session, shelfId, changes, now);
     if (rejections) return { head: null, rejections };
-    [lockedHead] = await lockShelves(transaction, [shelfId]);
+    lockedHead = await lockShelf(transaction, shelfId);
   }
   const { head, role, receivedRevision } = await checkAccess(
     transaction,
@@ -139,8 +133,10 @@ export async function syncShelf(
     skippedRange: outcome.sentRange,
     reservedChanges: corrections,
   });
-  const sentKeys = new Set(parsed.changes.map(getChangeKey));
-  const changesOfOthers = page.changes.filter((change) => !sentKeys.has(getChangeKey(change)));
+  const sentIds = groupIdsByType(parsed.changes);
+  const changesOfOthers = page.changes.filter(
+    ({ recordType, record }) => !sentIds[recordType].has(record.id),
+  );
   return {
     cursor: formatCursor(page.revision, head.writeId),
     revision: page.revision,

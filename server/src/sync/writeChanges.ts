@@ -6,18 +6,12 @@ import { eq } from 'drizzle-orm';
 import type { Queryable } from '../database/connection.js';
 import type { Rejection } from './protocol.js';
 import type { ShelfDraft } from './recordDraft.js';
-import { type StoredVersion, upsertVersions } from './recordQueries.js';
-import {
-  type Change,
-  createChange,
-  getChangeKey,
-  RECORD_TYPES,
-  type RecordsByType,
-  type RecordType,
-} from './records.js';
+import { type Change, createChange, groupIdsByType, RECORD_TYPES } from './records.js';
 import { resolveChanges, type WriteContext } from './resolveChanges.js';
-import { shelfWrites, shelves } from './schema.js';
-import { deleteShelf, type ShelfHead } from './shelves.js';
+import { shelves } from './schema.js';
+import { type ShelfHead, storeShelfHead } from './shelfHead.js';
+import { deleteShelf } from './shelves.js';
+import { type NewVersion, upsertVersions } from './upsertVersions.js';
 
 /** The revisions after `after`, up to and including `last`. */
 export interface RevisionRange {
@@ -34,12 +28,6 @@ export interface WriteResult {
   rejections: Rejection[];
 }
 
-interface NewVersion extends StoredVersion<RecordsByType[RecordType]> {
-  recordType: RecordType;
-  revision: number;
-  isFirstVersion: boolean;
-}
-
 async function storeVersions(
   transaction: Queryable,
   head: ShelfHead,
@@ -51,17 +39,14 @@ async function storeVersions(
     await upsertVersions(transaction, recordType, typeVersions);
   }
   const shelf = versions.find(({ recordType }) => recordType === 'shelf');
-  const shelfColumns = shelf && {
-    ...shelf.record,
-    updatedAt: new Date(shelf.record.updatedAt),
-    revision: shelf.revision,
-    writerSessionId: shelf.writerSessionId,
-  };
-  await transaction
-    .update(shelves)
-    .set({ ...shelfColumns, headRevision: head.revision, headWriteId: head.writeId })
-    .where(eq(shelves.id, head.shelfId));
-  await transaction.insert(shelfWrites).values({ shelfId: head.shelfId, id: head.writeId });
+  if (shelf) {
+    const { record, revision, writerSessionId } = shelf;
+    await transaction
+      .update(shelves)
+      .set({ ...record, updatedAt: new Date(record.updatedAt), revision, writerSessionId })
+      .where(eq(shelves.id, head.shelfId));
+  }
+  await storeShelfHead(transaction, head);
 }
 
 function listCorrections(draft: ShelfDraft, changes: Change[]): Change[] {
@@ -82,12 +67,12 @@ export async function writeChanges(
   const { draft, rejections } = await resolveChanges(context, changes);
 
   // Sent records take the first revisions, so that the response can skip them as one range.
-  const sentKeys = new Set(changes.map(getChangeKey));
+  const sentIds = groupIdsByType(changes);
   const sentVersions: NewVersion[] = [];
   const otherVersions: NewVersion[] = [];
   for (const recordType of RECORD_TYPES) {
     for (const { record, writerSessionId } of draft[recordType].listNewVersions()) {
-      const isSent = sentKeys.has(getChangeKey(createChange(recordType, record)));
+      const isSent = sentIds[recordType].has(record.id);
       const isFirstVersion = draft[recordType].getStored(record.id) === undefined;
       const version = { recordType, record, shelfId, writerSessionId, isFirstVersion, revision: 0 };
       (isSent ? sentVersions : otherVersions).push(version);

@@ -3,19 +3,22 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
+import { applyExpiry } from '@/features/premium/tiers';
 import { entitlementDocument } from '@/features/premium/useEntitlement';
 import { useApp } from '@/state/AppContext';
-import { useDocument, useLibraryState } from '@/state/hooks';
+import { useDocument, useLibraryState, useNow } from '@/state/hooks';
 import { findPhotoLimitNotice, photoLimitDocument } from '@/sync/photos/photoDocuments';
 
 export function PhotoLimitBanner(): ReactElement | null {
   const { store } = useApp();
   const navigation = useNavigation();
+  const now = useNow();
   const entitlement = useDocument(entitlementDocument);
   const notice = useLibraryState(findPhotoLimitNotice);
   if (notice === null || notice.isDismissed) return null;
 
-  const hasPass = entitlement?.userId === notice.accountId && entitlement.tier !== 'none';
+  const hasPass =
+    entitlement?.userId === notice.accountId && applyExpiry(entitlement, now).tier !== 'none';
   const passAction = { label: 'See passes', onPress: () => navigation.navigate('Premium') };
   return (
     <Banner

@@ -32,6 +32,22 @@ function Introduction(): ReactElement {
   );
 }
 
+function describePass(
+  { tier, willRenew }: Entitlement,
+  endDate: string,
+): { caption: string; message: string } {
+  if (tier !== 'none') {
+    const message = willRenew ? `Renews ${endDate}` : `Ends ${endDate} and won’t renew`;
+    return { caption: 'Your pass', message };
+  }
+  if (willRenew) {
+    const message = `It was due to renew ${endDate}. We’ll check as soon as we can connect.`;
+    return { caption: 'Not confirmed yet', message };
+  }
+  const message = `Ended ${endDate}. Your photos and past reports are still here.`;
+  return { caption: 'Expired', message };
+}
+
 /** The current pass or the one that ended last, or an introduction if there never was one. */
 export function PassCard({ entitlement }: { entitlement: Entitlement | null }): ReactElement {
   const navigation = useNavigation();
@@ -43,23 +59,21 @@ export function PassCard({ entitlement }: { entitlement: Entitlement | null }): 
   const tier = entitlement?.tier === 'none' ? entitlement.expiredTier : entitlement?.tier;
   if (!tier || !entitlement?.expiresAt || !entitlement.source) return <Introduction />;
 
-  const { source, willRenew } = entitlement;
+  const { source } = entitlement;
   const date = dateFormatter.formatMonthAndDay(new Date(entitlement.expiresAt), today);
   const isFromThisStore = source === services.billing.store;
-  const activeStatus = willRenew ? `Renews ${date}` : `Ends ${date} and won’t renew`;
+  const { caption, message } = describePass(entitlement, date);
 
   return (
     <Card variant={isActive ? 'tinted' : 'outlined'}>
       <View style={styles.text}>
         <Text variant="caption" tone={isActive ? 'accent' : 'secondary'}>
-          {isActive ? 'Your pass' : 'Expired'}
+          {caption}
         </Text>
         <Text role="heading" variant="screenTitle">
           {TIER_NAMES[tier]}
         </Text>
-        <Text>
-          {isActive ? activeStatus : `Ended ${date}. Your photos and past reports are still here.`}
-        </Text>
+        <Text>{message}</Text>
         {isActive && !isFromThisStore && (
           <Text variant="secondary" tone="primary">
             You bought it through {STORE_NAMES[source]}, so change or cancel it there.

@@ -23,6 +23,13 @@ export function includesReports(tier: Entitlement['tier']): boolean {
   return tier === 'gold' || tier === 'platinum';
 }
 
+/** Ends a stored pass at its `expiresAt`. If `willRenew` remains true, its renewal is unconfirmed. */
+export function applyExpiry(entitlement: Entitlement, now: Date): Entitlement {
+  const { tier, expiresAt } = entitlement;
+  if (tier === 'none' || expiresAt === null || new Date(expiresAt) > now) return entitlement;
+  return { ...entitlement, tier: 'none', expiredTier: tier };
+}
+
 function isCoveredByOtherMember(entitlement: Entitlement, shelfId: string): boolean {
   return entitlement.coveredShelves.some((shelf) => shelf.shelfId === shelfId);
 }

@@ -3,8 +3,10 @@ import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-qu
 import { type Entitlement, fetchEntitlement } from '@/api/passes';
 import { useAccount } from '@/features/sharing/syncHooks';
 import { useApp } from '@/state/AppContext';
-import { useDocument, useIsOnline } from '@/state/hooks';
+import { useDocument, useIsOnline, useNow } from '@/state/hooks';
 import type { StoredDocument } from '@/storage/snapshot';
+
+import { applyExpiry } from './tiers';
 
 /** The server's last answer, which screens show while offline. */
 export const entitlementDocument: StoredDocument<Entitlement | null> = {
@@ -24,6 +26,7 @@ export function useEntitlement(): EntitlementState {
   const { httpClient, store } = useApp();
   const userId = useAccount()?.userId;
   const isOnline = useIsOnline();
+  const now = useNow();
   const stored = useDocument(entitlementDocument);
   const query = useQuery({
     queryKey: [...ENTITLEMENT_QUERY_KEY, userId],
@@ -34,5 +37,7 @@ export function useEntitlement(): EntitlementState {
     },
     enabled: userId !== undefined && isOnline,
   });
-  return { entitlement: stored?.userId === userId ? stored : null, query };
+  if (stored === null || stored.userId !== userId) return { entitlement: null, query };
+  const isConfirmed = isOnline && query.isSuccess;
+  return { entitlement: isConfirmed ? stored : applyExpiry(stored, now), query };
 }

@@ -349,4 +349,28 @@ describe('the current pass', () => {
 
     expect(await screen.findByText('Renews July 15')).toBeOnTheScreen();
   });
+
+  test.each([
+    [false, /^Ended July 15\./],
+    [true, /^It was due to renew July 15\./],
+  ])('with willRenew %s is not active offline after its end', async (willRenew, expectedText) => {
+    const { phone } = await openPremium({ entitlement: { ...goldPass, willRenew } });
+    await findGoldPass();
+    await act(async () => phone.network.setOnline(false));
+    phone.clock.now = new Date(2026, 6, 16);
+
+    await restartApp(phone);
+    await openSettingsRow(/^Premium$/);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('follows the server on a phone whose clock is past its end', async () => {
+    const { phone } = await createPremiumPhone({ entitlement: goldPass });
+    phone.clock.now = new Date(2026, 6, 16);
+
+    await launchAndOpen(phone, /^Premium/);
+
+    expect(await screen.findByText('Renews July 15')).toBeOnTheScreen();
+  });
 });

@@ -40,12 +40,13 @@ export function addExternalCount(
 
 export function editExternalCount(
   context: CommandContext,
-  input: ExternalCountInput & { externalCountId: string },
+  input: Partial<ExternalCountInput> & { externalCountId: string },
 ): RecordChange[] {
   const entry = requireRecord(context.library, 'externalCount', input.externalCountId);
   const enteredAt = input.enteredAt ?? entry.enteredAt;
   if (enteredAt !== entry.enteredAt) assertNotFuture(context, enteredAt);
-  const record = { ...entry, readingCount: input.readingCount, enteredAt, deleted: false };
+  const readingCount = input.readingCount ?? entry.readingCount;
+  const record = { ...entry, readingCount, enteredAt, deleted: false };
   return [{ recordType: 'externalCount', record }];
 }
 

@@ -38,11 +38,12 @@ export function addGoal(
 
 export function editGoal(
   { library, now }: CommandContext,
-  { goalId, ...fields }: GoalFields & { goalId: string },
+  { goalId, ...fields }: Partial<GoalFields> & { goalId: string },
 ): RecordChange[] {
   const goal = requireRecord(library, 'goal', goalId);
-  assertValidDates(now, fields, goal);
-  return [{ recordType: 'goal', record: { ...goal, ...fields, deleted: false } }];
+  const record = { ...goal, ...fields, deleted: false };
+  assertValidDates(now, record, goal);
+  return [{ recordType: 'goal', record }];
 }
 
 export function deleteGoal({ library }: CommandContext, goalId: string): RecordChange[] {

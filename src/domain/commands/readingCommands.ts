@@ -15,7 +15,7 @@ import {
 type ReadingFields = Pick<Reading, 'readAt' | 'mood' | 'comment'>;
 
 export interface ReadingInput {
-  /** Defaults to now for a new reading, and to the stored time for an edit. */
+  /** Defaults to now. */
   readAt?: Instant | null;
   mood?: Reading['mood'];
   comment?: Reading['comment'];
@@ -110,20 +110,16 @@ export function copyReadingToSiblings(
 /** An unchanged time is not validated, so a reading from a phone with a fast clock is editable. */
 export function editReading(
   context: CommandContext,
-  input: Pick<ReadingInput, 'readAt'> & Pick<Reading, 'mood' | 'comment'> & { readingId: string },
+  { readingId, ...fields }: Partial<ReadingFields> & { readingId: string },
 ): RecordChange[] {
-  const reading = requireRecord(context.library, 'reading', input.readingId);
+  const reading = requireRecord(context.library, 'reading', readingId);
   const book = requireLiveBook(context.library, reading.bookId);
-  const fields = {
-    readAt: input.readAt ?? reading.readAt,
-    mood: input.mood,
-    comment: input.comment,
-  };
-  if (fields.readAt !== reading.readAt) {
-    assertNotFuture(context, fields.readAt);
-    assertNotBeforeBirthday(context, book.shelfId, fields.readAt);
+  const record = { ...reading, ...fields, deleted: false };
+  if (record.readAt !== reading.readAt) {
+    assertNotFuture(context, record.readAt);
+    assertNotBeforeBirthday(context, book.shelfId, record.readAt);
   }
-  return [{ recordType: 'reading', record: { ...reading, ...fields, deleted: false } }];
+  return [{ recordType: 'reading', record }];
 }
 
 export function deleteReading({ library }: CommandContext, readingId: string): RecordChange[] {

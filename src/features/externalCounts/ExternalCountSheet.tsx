@@ -12,6 +12,7 @@ import { externalCountFormSchema } from '@/domain/fieldSchemas';
 import { formatCount } from '@/domain/formatCount';
 import type { ExternalCount } from '@/domain/records';
 import { DateField } from '@/features/forms/DateField';
+import { pickEditedFields } from '@/features/forms/pickEditedFields';
 import { useFormSubmission } from '@/features/forms/useFormSubmission';
 import { useCommandRunner } from '@/features/shell/useCommandRunner';
 import { useApp } from '@/state/AppContext';
@@ -47,12 +48,15 @@ export function ExternalCountSheet({
       enteredAt: entry?.enteredAt ?? null,
     },
   });
+  const { isDirty, dirtyFields } = form.formState;
   const { submitForm } = useFormSubmission(form);
   const enteredAt = useController({ control: form.control, name: 'enteredAt' });
 
   async function saveEntry(values: z.output<typeof externalCountFormSchema>): Promise<void> {
+    if (entry && !isDirty) return onClose();
+    const editedFields = pickEditedFields(values, dirtyFields);
     const result = await (entry
-      ? store.executeCommand(editExternalCount, { ...values, externalCountId: entry.id })
+      ? store.executeCommand(editExternalCount, { ...editedFields, externalCountId: entry.id })
       : store.executeCommand(addExternalCount, { ...values, shelfId, bookId }));
     onClose();
     showUndoToast(
@@ -65,7 +69,7 @@ export function ExternalCountSheet({
     <Sheet
       title="Readings counted elsewhere"
       subtitle={subtitle}
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       onClose={onClose}
       footer={
         <Button

@@ -19,6 +19,7 @@ import { findEarlierReadings, type GoalFields } from '@/domain/goals/goalProgres
 import type { ChildShelf } from '@/domain/library/queries';
 import type { Goal } from '@/domain/records';
 import { DateField } from '@/features/forms/DateField';
+import { pickEditedFields } from '@/features/forms/pickEditedFields';
 import { useFormSubmission } from '@/features/forms/useFormSubmission';
 import { useCommandRunner } from '@/features/shell/useCommandRunner';
 import { useApp } from '@/state/AppContext';
@@ -56,6 +57,7 @@ export function GoalSheet({
     },
   });
   const { control } = form;
+  const { isDirty, dirtyFields } = form.formState;
   const { submitForm } = useFormSubmission(form);
   const startDate = useController({ control, name: 'startDate' });
   const deadline = useController({ control, name: 'deadline' });
@@ -72,8 +74,10 @@ export function GoalSheet({
   }
 
   async function saveGoal(fields: GoalFields): Promise<void> {
+    if (goal && !isDirty) return onClose();
+    const editedFields = pickEditedFields(fields, dirtyFields);
     const result = await (goal
-      ? store.executeCommand(editGoal, { ...fields, goalId: goal.id })
+      ? store.executeCommand(editGoal, { ...editedFields, goalId: goal.id })
       : store.executeCommand(addGoal, { ...fields, shelfId: shelf.id }));
     onClose();
     showUndoToast(result, 'Goal saved');
@@ -84,7 +88,7 @@ export function GoalSheet({
       title={goal ? 'Edit goal' : 'New goal'}
       subtitle={child.name}
       leading={<Avatar name={child.name} size={44} />}
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       onClose={onClose}
       footer={<Button label="Save goal" onPress={() => submitForm(saveGoal)} />}
     >

@@ -14,6 +14,7 @@ import type { Book, Child, Reading } from '@/domain/records';
 import { getBookTotal } from '@/domain/totals';
 import { BookCover } from '@/features/books/BookCover';
 import { SiblingsField } from '@/features/children/SiblingsField';
+import { pickEditedFields } from '@/features/forms/pickEditedFields';
 import { useFormSubmission } from '@/features/forms/useFormSubmission';
 import { useCommandRunner } from '@/features/shell/useCommandRunner';
 import { useApp } from '@/state/AppContext';
@@ -44,18 +45,25 @@ export function ReadingSheet({ book, child, reading, onClose }: ReadingSheetProp
     },
   });
   const { control } = form;
+  const { isDirty, dirtyFields } = form.formState;
   const { submitForm } = useFormSubmission(form);
   const readAt = useController({ control, name: 'readAt' });
   const mood = useController({ control, name: 'mood' });
   const siblingShelfIds = useController({ control, name: 'siblingShelfIds' });
 
   async function saveReading(values: z.output<typeof readingFormSchema>): Promise<void> {
-    const input = { ...values, readAt: values.readAt ?? services.getNow().toISOString() };
+    if (reading && !isDirty) return onClose();
+    const fields = {
+      readAt: values.readAt ?? services.getNow().toISOString(),
+      mood: values.mood,
+      comment: values.comment,
+    };
     if (reading) {
-      const result = await store.executeCommand(editReading, { ...input, readingId: reading.id });
-      showUndoToast(result, 'Reading saved');
+      const edit = { ...pickEditedFields(fields, dirtyFields), readingId: reading.id };
+      showUndoToast(await store.executeCommand(editReading, edit), 'Reading saved');
     } else {
-      const result = await store.executeCommand(logReading, { ...input, bookId: book.id });
+      const input = { ...fields, bookId: book.id, siblingShelfIds: values.siblingShelfIds };
+      const result = await store.executeCommand(logReading, input);
       services.haptics.playTick();
       showUndoToast(result, describeTotal(getBookTotal(store.getState().library, book.id)));
     }
@@ -67,7 +75,7 @@ export function ReadingSheet({ book, child, reading, onClose }: ReadingSheetProp
       title={reading ? 'Edit reading' : 'Log reading'}
       subtitle={book.title}
       leading={<BookCover book={book} size={44} />}
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       onClose={onClose}
       footer={<Button label="Save reading" onPress={() => submitForm(saveReading)} />}
     >

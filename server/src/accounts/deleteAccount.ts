@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Queryable } from '../database/connection.js';
+import { eraseReader } from '../reports/readerErasure.js';
 import { shelfMembers } from '../sharing/schema.js';
 import { lockShelves } from '../sync/shelfHead.js';
 import { deleteShelf, eraseShelf } from '../sync/shelves.js';
@@ -30,5 +31,6 @@ export async function deleteAccount(
     await deleteShelf(transaction, shelfId, now);
     await eraseShelf(transaction, shelfId);
   }
+  await eraseReader(transaction, userId);
   await transaction.delete(users).where(eq(users.id, userId));
 }

@@ -19,7 +19,7 @@ const MAX_TOKEN_LENGTH = 20_000;
 const storeSchema = z.enum(STORES);
 
 const STORE_ERRORS = {
-  422: '`invalid_purchase`: the store does not vouch for it.',
+  422: '`invalid_purchase`: verification failed.',
   503: '`store_unavailable`: the store is not configured or did not answer. Retry later.',
 };
 

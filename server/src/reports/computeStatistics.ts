@@ -100,7 +100,7 @@ export async function computeStatistics(
       array(
         select to_json(item) from (
           -- created_by comes from a phone, so only a member's name is looked up.
-          select display_name as "displayName", count(*) as "readingCount"
+          select users.id as "userId", display_name as "displayName", count(*) as "readingCount"
           from this_month
           join shelf_members on shelf_id = ${shelfId} and user_id = created_by
           join users on users.id = user_id group by users.id

@@ -5,6 +5,7 @@ import { HOUR_MS } from '../clock.js';
 import type { Dependencies } from '../dependencies.js';
 import { defineJob, enqueueJob, type QueuedJob } from '../jobs/defineJob.js';
 import { computeStatistics } from './computeStatistics.js';
+import { omitDeletedReaders } from './readerErasure.js';
 import { type MonthlyReport, monthlyReports } from './schema.js';
 import { validateReportText } from './validateReportText.js';
 
@@ -31,14 +32,28 @@ function matchDueAttempt({ reportId, attempt }: Payload): SQL | undefined {
 async function writeReport(
   { database, clock, reports }: ReportJobDependencies,
   report: MonthlyReport,
-): Promise<Partial<MonthlyReport>> {
+  payload: Payload,
+): Promise<void> {
   const statistics = await computeStatistics(database, report);
-  if (statistics.totals.readingCount === 0) return { status: 'empty', failedAttemptCount: 0 };
+  if (statistics.totals.readingCount === 0) {
+    await database
+      .update(monthlyReports)
+      .set({ status: 'empty', failedAttemptCount: 0 })
+      .where(matchDueAttempt(payload));
+    return;
+  }
 
   if (!reports.generator) throw new Error('REPORT_MODEL_URL is not set.');
   const text = await reports.generator.generateReport(statistics);
   validateReportText(text, statistics);
-  return { status: 'ready', content: { ...text, statistics }, createdAt: clock.now() };
+  await database.transaction(async (transaction) => {
+    // An account can be deleted while the model is writing.
+    const content = { ...text, statistics: await omitDeletedReaders(transaction, statistics) };
+    await transaction
+      .update(monthlyReports)
+      .set({ status: 'ready', content, createdAt: clock.now() })
+      .where(matchDueAttempt(payload));
+  });
 }
 
 async function recordFailure(
@@ -70,8 +85,7 @@ export async function attemptReport(
   if (!report) return;
 
   try {
-    const result = await writeReport(dependencies, report);
-    await database.update(monthlyReports).set(result).where(matchDueAttempt(payload));
+    await writeReport(dependencies, report, payload);
   } catch (error) {
     logger.warn({ err: error, ...payload }, 'Report attempt failed');
     await recordFailure(dependencies, payload);

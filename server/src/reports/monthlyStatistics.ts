@@ -41,7 +41,16 @@ export const monthlyStatisticsSchema = z
         averageMood: moodSchema.nullable(),
       }),
     ),
-    readers: z.array(z.object({ displayName: z.string(), readingCount: countSchema })),
+    readers: z.array(
+      z.object({
+        userId: z
+          .uuid()
+          .optional()
+          .meta({ description: 'Absent in a report that version 1.0.0 wrote.' }),
+        displayName: z.string(),
+        readingCount: countSchema,
+      }),
+    ),
     formerFavorites: z.array(
       bookSchema.extend({ readingCount: countSchema, lastReadMonth: monthSchema }),
     ),

@@ -43,3 +43,10 @@ export function getReportFacts(statistics: MonthlyStatistics): object {
     wantToRead: statistics.waitingBooks.map(omitBookId),
   };
 }
+
+/** Returns the primitive values of `facts`, at any depth. */
+export function collectValues(facts: unknown): unknown[] {
+  return typeof facts === 'object' && facts !== null
+    ? Object.values(facts).flatMap(collectValues)
+    : [facts];
+}

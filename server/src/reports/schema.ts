@@ -6,6 +6,10 @@ import type { ReportText } from './ReportGenerator.js';
 
 export const UNWRITTEN_REPORT_STATUSES = ['preparing', 'empty', 'failed'] as const;
 
+export interface ReportContent extends ReportText {
+  statistics: MonthlyStatistics;
+}
+
 export const monthlyReports = pgTable(
   'monthly_reports',
   {
@@ -19,7 +23,7 @@ export const monthlyReports = pgTable(
     status: text({ enum: ['ready', ...UNWRITTEN_REPORT_STATUSES] }).notNull(),
     failedAttemptCount: integer().notNull().default(0),
     /** Present when `status` is `ready`. */
-    content: jsonb().$type<ReportText & { statistics: MonthlyStatistics }>(),
+    content: jsonb().$type<ReportContent>(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [unique('monthly_reports_shelf_id_month_unique').on(table.shelfId, table.month)],

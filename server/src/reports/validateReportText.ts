@@ -1,6 +1,7 @@
 import { listBooks, type MonthlyStatistics } from './monthlyStatistics.js';
-import { getReportFacts, getTotalFacts } from './reportFacts.js';
+import { collectValues, getReportFacts, getTotalFacts } from './reportFacts.js';
 import type { ReportText } from './ReportGenerator.js';
+import { createPhrasePattern, listPhrases } from './reportPhrases.js';
 
 /** Its message names the rule and never quotes the text, because it is logged. */
 export class InvalidReportError extends Error {
@@ -43,8 +44,6 @@ const NUMBER_WORDS = new Map(
   }),
 );
 
-const APP_TERMS = ['Want to Read', 'Oncemore'];
-
 const VERDICT_PATTERN =
   /\b(adhd|autis\w+|dyslexi\w+|diagnos\w+|disorders?|symptoms?|therap\w+|pediatric\w*|doctors?|anxiety|develop\w*|milestones?|delay(s|ed)?|gifted|iq|cognitive|(for|of) (his|her|their) age|(falling|lagging) behind|reading level)\b/i;
 const QUOTATION_PATTERN = /[“"‘「『«]/;
@@ -54,12 +53,6 @@ const WORD_PATTERN = /\p{L}+/gu;
 const PROPER_NOUN_PATTERN = /(?<=[^.!?\s]\s+|[^\p{L}\s])\p{Lu}\p{L}+/gu;
 const MASK = '§';
 const QUOTED_MASK_PATTERN = /[“"'‘「『«](§[,.!?]*)[”"'」』»]/g;
-
-function collectValues(facts: unknown): unknown[] {
-  return typeof facts === 'object' && facts !== null
-    ? Object.values(facts).flatMap(collectValues)
-    : [facts];
-}
 
 function collectNumbers(facts: unknown): Set<number> {
   return new Set(
@@ -87,11 +80,7 @@ function normalizeText(text: string): string {
 
 /** Hides the family's own titles, names, tags and notes, such as the "Ten" in "Ten Sleepy Pines". */
 function maskPhrases(text: string, phrases: string[]): string {
-  const alternatives = phrases
-    .map((phrase) => normalizeText(phrase).replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'))
-    .sort((first, second) => second.length - first.length)
-    .join('|');
-  const pattern = new RegExp(`(?<![\\p{L}\\p{N}])(?:${alternatives})(?![\\p{L}\\p{N}])`, 'giu');
+  const pattern = createPhrasePattern(phrases.map(normalizeText));
   return normalizeText(text)
     .replace(pattern, (phrase) => (/[.!?]$/.test(phrase) ? `${MASK}.` : MASK))
     .replace(QUOTED_MASK_PATTERN, '$1');
@@ -120,9 +109,7 @@ function validateSentences(text: string, phrases: string[], allowedNumbers: Set<
 /** Throws `InvalidReportError` if `report` has a book, name or number that `statistics` lacks. */
 export function validateReportText(report: ReportText, statistics: MonthlyStatistics): void {
   const facts = getReportFacts(statistics);
-  const phrases = [...collectValues(facts), ...APP_TERMS]
-    .filter((value) => typeof value === 'string')
-    .filter((phrase) => phrase.trim() !== '');
+  const phrases = listPhrases(statistics);
 
   validateSentences(report.summary, phrases, collectNumbers(facts));
 

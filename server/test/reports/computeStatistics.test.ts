@@ -130,8 +130,8 @@ it('names only members as readers', async () => {
   await addBook('Pines', [DECEMBER], {}, { createdBy: stranger.userId });
 
   expect((await getStatistics()).readers).toEqual([
-    { displayName: 'Dad', readingCount: 2 },
-    { displayName: 'Mom', readingCount: 1 },
+    { userId: partner.userId, displayName: 'Dad', readingCount: 2 },
+    { userId: owner.userId, displayName: 'Mom', readingCount: 1 },
   ]);
 });
 

@@ -3,7 +3,7 @@ import type { Library } from './library/library';
 import { memoizeByReference } from './memoizeByReference';
 import type { Book, SortMode } from './records';
 import { normalizeSearchText } from './searchText';
-import { getBookTotal, getLastReadAt } from './totals';
+import { getBookTotal, getLastReadAtByBookId } from './totals';
 
 const LEADING_ARTICLE = /^\s*(?:the|an?)\s+(?=\S)/i;
 const PADDED_NUMBER_LENGTH = 16;
@@ -51,8 +51,10 @@ export function sortBooks(books: readonly Book[], sortMode: SortMode, library: L
       return sortByKey(books, getTitleSortKey);
     case 'added':
       return sortByKey(books, (book) => book.addedAt).reverse();
-    case 'lastRead':
-      return sortByKey(books, (book) => getLastReadAt(library, book.id) ?? book.addedAt).reverse();
+    case 'lastRead': {
+      const lastReadTimes = getLastReadAtByBookId(library);
+      return sortByKey(books, (book) => lastReadTimes.get(book.id) ?? book.addedAt).reverse();
+    }
     case 'count':
       return sortByKey(
         books,

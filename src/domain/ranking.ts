@@ -8,8 +8,9 @@ import { sortBooks } from './bookSort';
 import { ALL_TIME, createDateRange, type InstantRange, toInstantRange } from './dateRange';
 import type { Library } from './library/library';
 import { listBooks } from './library/queries';
-import { listReadingsInRange } from './library/readingsInRange';
-import type { Book, Reading } from './records';
+import { forEachReadingInRange } from './library/readingsInRange';
+import type { Book } from './records';
+import { sortByInteger } from './sortByInteger';
 import { getBookTotal } from './totals';
 
 export const RANKING_PERIODS = ['all', 'year', 'month', 'sevenDays', 'today'] as const;
@@ -40,9 +41,15 @@ function getPeriodRange(period: Exclude<RankingPeriod, 'all'>, now: Date): Insta
   }
 }
 
-function countByBookId(readings: readonly Reading[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  readings.forEach(({ bookId }) => counts.set(bookId, (counts.get(bookId) ?? 0) + 1));
+function countReadingsByBook(
+  library: Library,
+  books: readonly Book[],
+  range: InstantRange,
+): Map<Book, number> {
+  const counts = new Map<Book, number>();
+  forEachReadingInRange(library, books, range, (_reading, book) => {
+    counts.set(book, (counts.get(book) ?? 0) + 1);
+  });
   return counts;
 }
 
@@ -59,13 +66,14 @@ export function rankBooks(
   const books = listBooks(library, shelfId, 'read');
   const readingCounts =
     period === 'all'
-      ? new Map(books.map(({ id }) => [id, getBookTotal(library, id)]))
-      : countByBookId(listReadingsInRange(library, books, getPeriodRange(period, now)));
-  const readBooks = books.filter(({ id }) => (readingCounts.get(id) ?? 0) > 0);
-  // The second sort is stable, so it keeps the title order within a tie.
-  const countedBooks = sortBooks(readBooks, 'title', library)
-    .map((book) => ({ book, readingCount: readingCounts.get(book.id) ?? 0 }))
-    .sort((first, second) => second.readingCount - first.readingCount);
+      ? new Map(books.map((book) => [book, getBookTotal(library, book.id)]))
+      : countReadingsByBook(library, books, getPeriodRange(period, now));
+  const readBooks = books.filter((book) => (readingCounts.get(book) ?? 0) > 0);
+  const booksByTitle = sortBooks(readBooks, 'title', library).map((book) => ({
+    book,
+    readingCount: readingCounts.get(book) ?? 0,
+  }));
+  const countedBooks = sortByInteger(booksByTitle, ({ readingCount }) => -readingCount);
 
   let rank = 0;
   return countedBooks.map(({ book, readingCount }, index) => {

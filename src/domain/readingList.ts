@@ -8,8 +8,9 @@ import { subYears } from 'date-fns/subYears';
 import { ALL_DATES, createDateRange, type DateRange, toInstantRange } from './dateRange';
 import type { Library } from './library/library';
 import { listBooks } from './library/queries';
-import { listReadingsInRange } from './library/readingsInRange';
+import { forEachReadingInRange } from './library/readingsInRange';
 import type { Book, Reading } from './records';
+import { sortByInteger } from './sortByInteger';
 
 export const DATE_RANGE_PRESETS = [
   'all',
@@ -45,34 +46,18 @@ export function getPresetRange(preset: DateRangePreset, today: Date): DateRange 
   }
 }
 
-/**
- * Orders by whole seconds. Each row's time and index are packed into one number, because a typed
- * array sorts in the engine, without a JavaScript call per comparison.
- */
-function sortNewestFirst(rows: readonly ReadingRow[]): ReadingRow[] {
-  const rowCount = rows.length;
-  const keys = new Float64Array(rowCount);
-  rows.forEach(({ reading }, index) => {
-    keys[index] = Math.floor(Date.parse(reading.readAt) / 1000) * rowCount + index;
-  });
-  keys.sort().reverse();
-  // The remainder is negative for a time before 1970, and `at` counts that from the end.
-  return rows.map((_, index) => rows.at((keys[index] as number) % rowCount) as ReadingRow);
-}
-
-/** Lists the readings of the books on both lists, newest first. */
+/** Lists the readings of the books on both lists, newest first by whole seconds. */
 export function listReadingRows(
   library: Library,
   shelfId: string,
   dateRange: DateRange,
 ): ReadingRow[] {
   const books = listBooks(library, shelfId);
-  const booksById = new Map(books.map((book) => [book.id, book]));
-  const rows = listReadingsInRange(library, books, toInstantRange(dateRange)).map((reading) => ({
-    reading,
-    book: booksById.get(reading.bookId) as Book,
-  }));
-  return sortNewestFirst(rows);
+  const rows: ReadingRow[] = [];
+  forEachReadingInRange(library, books, toInstantRange(dateRange), (reading, book) => {
+    rows.push({ reading, book });
+  });
+  return sortByInteger(rows, ({ reading }) => -Math.floor(Date.parse(reading.readAt) / 1000));
 }
 
 /** Lists each book of `rows` once, most read first. Ties keep the order of `rows`. */

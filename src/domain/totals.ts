@@ -29,6 +29,17 @@ export function getLastReadAt(library: Library, bookId: string): Instant | null 
   );
 }
 
+/** `getLastReadAt` of every book that has a reading. One table scan is faster than a call for each. */
+export function getLastReadAtByBookId(library: Library): Map<string, Instant> {
+  const times = new Map<string, Instant>();
+  library.tables.reading.forEach((bucket) => {
+    bucket.forEach(({ bookId, readAt, deleted }) => {
+      if (!deleted && readAt > (times.get(bookId) ?? '')) times.set(bookId, readAt);
+    });
+  });
+  return times;
+}
+
 export function getFirstReadAt(readings: readonly Reading[]): Instant | null {
   return readings.reduce<Instant | null>(
     (earliest, { readAt }) => (earliest === null || readAt < earliest ? readAt : earliest),

@@ -2,7 +2,7 @@ import { compareText } from '../compareText';
 import { type InstantRange, isInRange } from '../dateRange';
 import type { Library } from '../library/library';
 import { listBooks, listExternalCounts } from '../library/queries';
-import { listReadingsInRange } from '../library/readingsInRange';
+import { forEachReadingInRange } from '../library/readingsInRange';
 import type { ExternalCount, Instant, Reading } from '../records';
 
 /** What a shelf counts in a range, over the books of both lists. No array is ordered. */
@@ -20,7 +20,8 @@ export function getShelfActivity(
   range: InstantRange,
 ): ShelfActivity {
   const books = listBooks(library, shelfId);
-  const readings = listReadingsInRange(library, books, range);
+  const readings: Reading[] = [];
+  forEachReadingInRange(library, books, range, (reading) => readings.push(reading));
   const externalCounts = books
     .flatMap(({ id }) => listExternalCounts(library, id))
     .concat(listExternalCounts(library, shelfId))

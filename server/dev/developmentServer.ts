@@ -17,7 +17,6 @@ import { createRateLimiter, type RateLimit } from '../src/rateLimit/rateLimiter.
 import { createBackupStandIns } from './backupStandIns.js';
 import { createBillingStandIns } from './billingStandIns.js';
 import { createReportsStandIns } from './reportsStandIns.js';
-import { createSharingStandIns } from './sharingStandIns.js';
 
 const GENEROUS_MAX_REQUEST_COUNT = 1_000_000;
 
@@ -39,22 +38,18 @@ export interface DevelopmentServer {
   close: () => Promise<void>;
 }
 
-async function createStandIns(
-  core: CoreDependencies,
-): Promise<{ dependencies: Dependencies; routers: Router[] }> {
-  const sharing = await createSharingStandIns(core);
-  const backup = await createBackupStandIns(core);
-  const billing = await createBillingStandIns(core);
-  const reports = await createReportsStandIns(core);
+function createStandIns(core: CoreDependencies): { dependencies: Dependencies; routers: Router[] } {
+  const backup = createBackupStandIns(core);
+  const billing = createBillingStandIns(core);
+  const reports = createReportsStandIns(core);
   return {
     dependencies: {
       ...core,
-      sharing: sharing.dependencies,
       backup: backup.dependencies,
       billing: billing.dependencies,
       reports: reports.dependencies,
     },
-    routers: [sharing, backup, billing, reports].flatMap(({ router }) => router ?? []),
+    routers: [backup.router, billing.router, reports.router],
   };
 }
 
@@ -83,7 +78,7 @@ export async function startDevelopmentServer({
 
   const server = await openHttpServer(config.host, config.port);
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  const standIns = await createStandIns({
+  const standIns = createStandIns({
     config: { ...config, publicUrl: environment.PUBLIC_URL ? config.publicUrl : url },
     logger,
     clock,

@@ -7,7 +7,6 @@ import type { Config } from './config.js';
 import type { Database } from './database/connection.js';
 import type { RateLimiter } from './rateLimit/rateLimiter.js';
 import type { ReportsDependencies } from './reports/module.js';
-import type { SharingDependencies } from './sharing/module.js';
 
 export interface CoreDependencies {
   config: Config;
@@ -19,7 +18,6 @@ export interface CoreDependencies {
 
 /** Everything that routes and jobs receive. Each area's external services are under its name. */
 export interface Dependencies extends CoreDependencies {
-  sharing: SharingDependencies;
   backup: BackupDependencies;
   billing: BillingDependencies;
   reports: ReportsDependencies;

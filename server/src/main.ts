@@ -13,7 +13,6 @@ import { jobs } from './modules.js';
 import { runMain, waitForShutdownSignal } from './process.js';
 import { createRateLimiter } from './rateLimit/rateLimiter.js';
 import { createReportsDependencies } from './reports/module.js';
-import { createSharingDependencies } from './sharing/module.js';
 
 function createDependencies(environment: Environment): Dependencies {
   const config = parseConfig(environment);
@@ -28,7 +27,6 @@ function createDependencies(environment: Environment): Dependencies {
   };
   return {
     ...core,
-    sharing: createSharingDependencies(environment, core),
     backup: createBackupDependencies(environment, core),
     billing: createBillingDependencies(environment, core),
     reports: createReportsDependencies(environment),

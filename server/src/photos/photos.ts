@@ -13,15 +13,16 @@ import {
 } from 'drizzle-orm';
 
 import { lockAccount } from '../accounts/accounts.js';
+import { getPhotoLimit } from '../billing/entitlements.js';
+import { DAY_MS } from '../clock.js';
 import type { Queryable } from '../database/connection.js';
-import type { Dependencies } from '../dependencies.js';
+import type { CoreDependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import { authorizeShelf } from '../sharing/authorizeShelf.js';
 import { books } from '../sync/schema.js';
 import { lockShelf } from '../sync/shelfHead.js';
 import { photos } from './schema.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 /** A photo can arrive before the book that uses it. */
 const UNUSED_PHOTO_RETENTION_MS = DAY_MS;
 /** A deleted book can be restored for this long. */
@@ -51,7 +52,7 @@ export async function listPhotoIds(database: Queryable, shelfId: string): Promis
 
 /** Keeps the first photo stored under a key. A photo on several shelves counts once. */
 export async function storePhoto(
-  { database, clock, sharing }: Dependencies,
+  { database, clock }: CoreDependencies,
   userId: string,
   key: PhotoKey,
   jpeg: Buffer,
@@ -62,7 +63,7 @@ export async function storePhoto(
     await authorizeShelf(transaction, userId, key.shelfId, 'partner');
     if ((await transaction.$count(photos, isPhoto(key))) > 0) return;
 
-    const limit = await sharing.getPhotoLimit(transaction, userId, clock.now());
+    const limit = await getPhotoLimit(transaction, userId, clock.now());
     const [others] = await transaction
       .select({ count: countDistinct(photos.id) })
       .from(photos)

@@ -3,6 +3,7 @@ import { and, desc, eq, gt, inArray, isNull, lt, sql } from 'drizzle-orm';
 import { createAccount } from '../accounts/accounts.js';
 import { generateInviteCode, hashCode } from '../accounts/codes.js';
 import { users } from '../accounts/schema.js';
+import { DAY_MS } from '../clock.js';
 import type { Queryable } from '../database/connection.js';
 import { ApiError } from '../http/errors.js';
 import { lockShelves } from '../sync/shelfHead.js';
@@ -11,7 +12,6 @@ import { admitMember } from './members.js';
 import type { AssignableRole, Role } from './roles.js';
 import { invites, inviteShelves, shelfMembers } from './schema.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
 /** For this long after its expiry, a code is reported as expired or used and not as unknown. */
 const EXPIRED_INVITE_RETENTION_MS = 90 * DAY_MS;

@@ -8,7 +8,7 @@ import { authorizeShelf, findRole } from './authorizeShelf.js';
 import { type AssignableRole, isRoleAtLeast, type Role } from './roles.js';
 import { formerMembers, invites, inviteShelves, shelfMembers } from './schema.js';
 
-export const MAX_MEMBER_COUNT = 20;
+const MAX_MEMBER_COUNT = 20;
 
 export interface MemberKey {
   shelfId: string;

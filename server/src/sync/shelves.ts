@@ -1,13 +1,14 @@
 import { and, eq, lt } from 'drizzle-orm';
 
 import { lockAccount } from '../accounts/accounts.js';
+import { DAY_MS } from '../clock.js';
 import type { Queryable } from '../database/connection.js';
 import { formerMembers, inviteShelves, shelfMembers } from '../sharing/schema.js';
 import type { Shelf } from './records.js';
 import { deletedShelves, shelves } from './schema.js';
 
 export const MAX_OWNED_SHELF_COUNT = 20;
-const DELETED_SHELF_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const DELETED_SHELF_RETENTION_MS = 30 * DAY_MS;
 
 export async function isShelfDeleted(database: Queryable, shelfId: string): Promise<boolean> {
   return (await database.$count(deletedShelves, eq(deletedShelves.id, shelfId))) > 0;

@@ -5,6 +5,7 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { importCatalog, type ImportOptions } from '../../src/catalog/import/importCatalog.js';
 import { formatReport } from '../../src/catalog/import/report.js';
 import { catalogBooks } from '../../src/catalog/schema.js';
+import { createTestAccount } from '../support/accounts.js';
 import { createInputDirectory } from '../support/createInputDirectory.js';
 import { createTestApp } from '../support/createTestApp.js';
 import { createIsbn, formatAuthor, formatEdition, formatWork } from './dumpLines.js';
@@ -207,6 +208,15 @@ describe('a repeated import', () => {
     await client.query('select pg_advisory_unlock_all()');
     client.release();
   });
+});
+
+it("leaves the pool's prepared statements usable", async () => {
+  const { headers } = await createTestAccount(app);
+  await app.request.get('/entitlement').set(headers).expect(200);
+
+  await importDump(formatEdition(1, { title: 'Owl' }));
+
+  expect((await app.request.get('/entitlement').set(headers)).status).toBe(200);
 });
 
 describe('an unreadable file', () => {

@@ -73,7 +73,7 @@ async function storeBatches(
 
 async function importBooks(files: SourceFile[], run: ImportRun): Promise<void> {
   const { client, report, onProgress } = run;
-  await client.query("set jit = off; set work_mem = '64MB'; set statement_timeout = 0");
+  await client.query("set work_mem = '64MB'; set statement_timeout = 0");
   await createStagingTables(client);
   for (const file of files) await stageFile(client, file, report, onProgress);
 
@@ -110,8 +110,9 @@ export async function importCatalog(
       await importCovers(database, coverDirectory, report, onProgress);
     }
   } finally {
-    // Drops the temporary tables, the cursor, the settings and the lock.
-    await client.query('discard all').finally(() => client.release());
+    // Drops the temporary tables, the cursor, the settings and the lock. It also drops the
+    // prepared statements without the driver's knowledge, so the connection is not reused.
+    await client.query('discard all').finally(() => client.release(true));
   }
   return report;
 }

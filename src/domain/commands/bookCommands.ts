@@ -1,7 +1,7 @@
 import { findBookByIsbn, findMatchingBook } from '../bookMatching';
 import type { Library } from '../library/library';
 import { listBooks, listExternalCounts, listReadings } from '../library/queries';
-import { MAX_TAG_COUNT } from '../limits';
+import { mergeBookDetails } from '../mergeBookDetails';
 import type { RecordChange } from '../recordChange';
 import type { Book, BookList } from '../records';
 import { RuleError } from '../RuleError';
@@ -107,15 +107,8 @@ export function deleteBook({ library }: CommandContext, bookId: string): RecordC
 
 /** Moves the readings and external counts of `source` to `target`, and unites their details. */
 function mergeBookInto(library: Library, source: Book, target: Book): RecordChange[] {
-  const mergedBook: Book = {
-    ...target,
-    list: source.list === 'read' ? 'read' : target.list,
-    tags: normalizeTags([...target.tags, ...source.tags]).slice(0, MAX_TAG_COUNT),
-    note: target.note ?? source.note,
-    coverPhotoId: target.coverPhotoId ?? source.coverPhotoId,
-  };
   return [
-    { recordType: 'book', record: mergedBook },
+    { recordType: 'book', record: mergeBookDetails(target, source) },
     ...listReadings(library, source.id).map<RecordChange>((reading) => ({
       recordType: 'reading',
       record: { ...reading, bookId: target.id },

@@ -1,26 +1,16 @@
 import { getTitleAndAuthorKey } from '../bookMatching';
 import { isImportedRecord } from '../csv/importedRecords';
 import { getRecordTime } from '../discardedRecords';
-import { MAX_TAG_COUNT } from '../limits';
+import { mergeBookDetails } from '../mergeBookDetails';
 import type { RecordChange } from '../recordChange';
 import type { Book, ExternalCount, Reading } from '../records';
-import { normalizeTags } from '../tags';
 import { copyShelfRecords } from './copyShelf';
 import { findRecord, type Library } from './library';
+import { matchCopiedBooks } from './matchCopiedBooks';
 import { listBooks } from './queries';
 import { listShelfRecords } from './shelfRecords';
 
 const ANY_TIME_KEY = 'any';
-
-function addBookDetails(target: Book, source: Book): Book {
-  return {
-    ...target,
-    list: source.list === 'read' ? 'read' : target.list,
-    tags: normalizeTags([...target.tags, ...source.tags]).slice(0, MAX_TAG_COUNT),
-    note: target.note ?? source.note,
-    coverPhotoId: target.coverPhotoId ?? source.coverPhotoId,
-  };
-}
 
 /** Returns the `sourceEntries` that the target lacks. Each target entry accounts for one. */
 function omitDuplicateEntries<Entry extends Reading | ExternalCount>(
@@ -55,7 +45,7 @@ function omitDuplicateEntries<Entry extends Reading | ExternalCount>(
     return count > 0;
   }
 
-  // Live entries claim first, so that a deleted one cannot leave its live twin unmatched.
+  // Live entries claim first, so that a deleted one cannot leave its live duplicate unmatched.
   return [...sourceEntries]
     .sort((first, second) => Number(first.deleted) - Number(second.deleted))
     .filter(
@@ -67,8 +57,8 @@ function omitDuplicateEntries<Entry extends Reading | ExternalCount>(
 
 /**
  * Returns the changes that add the books, readings and external counts of one shelf to another,
- * under new ids. Books match by ISBN, else by title and author. An entry that both shelves hold is
- * not added again. The target keeps its own goals.
+ * under new ids. A book matches its copy, else by ISBN, else by title and author. An entry that
+ * both shelves hold is not added again. The target keeps its own goals.
  */
 export function joinShelves(
   library: Library,
@@ -76,6 +66,8 @@ export function joinShelves(
   createId: () => string,
 ): RecordChange[] {
   const source = copyShelfRecords(listShelfRecords(library, sourceShelfId), createId);
+  const target = listShelfRecords(library, targetShelfId);
+  const copiesBySourceId = matchCopiedBooks(source, target);
   const targetBooks = listBooks(library, targetShelfId);
   const targetsByIsbn = new Map(targetBooks.map((book) => [book.isbn, book]));
   const targetsByTitle = new Map(targetBooks.map((book) => [getTitleAndAuthorKey(book), book]));
@@ -84,20 +76,22 @@ export function joinShelves(
   const targetBookIds = new Map<string, string>();
   for (const book of source.book) {
     const isbnMatch = book.isbn === null ? undefined : targetsByIsbn.get(book.isbn);
-    const match = isbnMatch ?? targetsByTitle.get(getTitleAndAuthorKey(book));
-    if (book.deleted || !match) {
+    const detailsMatch = isbnMatch ?? targetsByTitle.get(getTitleAndAuthorKey(book));
+    const match = copiesBySourceId.get(book.id) ?? (book.deleted ? undefined : detailsMatch);
+    if (!match) {
       changedBooks.set(book.id, { ...book, shelfId: targetShelfId });
-    } else {
-      changedBooks.set(match.id, addBookDetails(changedBooks.get(match.id) ?? match, book));
-      targetBookIds.set(book.id, match.id);
+      continue;
     }
+    targetBookIds.set(book.id, match.id);
+    if (book.deleted) continue;
+    const mergedBook = mergeBookDetails(changedBooks.get(match.id) ?? match, book);
+    changedBooks.set(match.id, { ...mergedBook, deleted: false });
   }
 
   function getTargetBookId(bookId: string): string {
     return targetBookIds.get(bookId) ?? bookId;
   }
 
-  const target = listShelfRecords(library, targetShelfId);
   const readings = source.reading.map((reading) => ({
     ...reading,
     bookId: getTargetBookId(reading.bookId),

@@ -128,10 +128,14 @@ describe('joining a shelf with a copy of it', () => {
   const copy = copyShelfRecords(listShelfRecords(sourceLibrary, shelfId), randomUUID);
   const targetShelfId = copy.shelf[0].id;
 
-  function getTotalAfterJoin(records: LocalRecordLists = {}): number {
+  function joinAfter(records: LocalRecordLists) {
     const before = updateLibrary(updateLibrary(sourceLibrary, copy), records);
     const changes = joinShelves(before, { sourceShelfId: shelfId, targetShelfId }, randomUUID);
-    return getShelfTotal(applyChanges(before, changes, new Date()), targetShelfId);
+    return applyChanges(before, changes, new Date());
+  }
+
+  function getTotalAfterJoin(records: LocalRecordLists = {}): number {
+    return getShelfTotal(joinAfter(records), targetShelfId);
   }
 
   test('adds nothing', () => {
@@ -148,6 +152,51 @@ describe('joining a shelf with a copy of it', () => {
     const deletedReading = { ...copy.reading[0], deleted: true };
 
     expect(getTotalAfterJoin({ reading: [deletedReading] })).toBe(SOURCE_TOTAL - 1);
+  });
+
+  test('adds nothing for a renamed book without an ISBN', () => {
+    const renamedBook = { ...book, title: 'Night Owl', isbn: null };
+
+    expect(getTotalAfterJoin({ book: [renamedBook] })).toBe(SOURCE_TOTAL);
+  });
+
+  test.each([
+    ['source', [book]],
+    ['target', [copy.book[0]]],
+    ['source and the target', [book, copy.book[0]]],
+  ])('stores no second reading for a book that the %s deleted', (_, books) => {
+    const library = joinAfter({ book: books.map((record) => ({ ...record, deleted: true })) });
+
+    expect(listShelfRecords(library, targetShelfId).reading).toHaveLength(1);
+  });
+
+  test('shows the readings of a book that only the target deleted', () => {
+    expect(getTotalAfterJoin({ book: [{ ...copy.book[0], deleted: true }] })).toBe(SOURCE_TOTAL);
+  });
+
+  test('adds nothing for a book that the target merged into another', () => {
+    const finalBook = { ...copy.book[0], id: randomUUID(), addedAt: '2026-02-01T12:00:00.000Z' };
+    const mergedBook = { ...copy.book[0], deleted: true, mergedIntoBookId: finalBook.id };
+    const moveEntry = (entry) => (entry.bookId ? { ...entry, bookId: finalBook.id } : entry);
+    const deletedReading = buildReading({ bookId: mergedBook.id, deleted: true });
+
+    const total = getTotalAfterJoin({
+      book: [finalBook, mergedBook],
+      reading: [...copy.reading.map(moveEntry), deletedReading],
+      externalCount: copy.externalCount.map(moveEntry),
+    });
+
+    expect(total).toBe(SOURCE_TOTAL);
+  });
+
+  test('keeps two imported books with the same times and different titles', () => {
+    const books = [
+      buildBook({ id: markIdAsImported(randomUUID()), shelfId, title: 'The Fox' }),
+      buildBook({ id: markIdAsImported(randomUUID()), shelfId: targetShelfId, title: 'The Hen' }),
+    ];
+    const readings = books.map(({ id }) => buildReading({ bookId: id }));
+
+    expect(getTotalAfterJoin({ book: books, reading: readings })).toBe(SOURCE_TOTAL + 2);
   });
 
   test('matches a count that the two shelves imported on different days', () => {

@@ -1,11 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 
+import { rebuildMissingBooks, rebuildMissingParents } from '@/domain/library/rebuildMissingParents';
 import type { Services } from '@/services/Services';
 import type { CorruptStorage } from '@/storage/loadSnapshot';
 import { quarantineUnreadableValues } from '@/storage/recovery';
 import { type Snapshot, updateDocument } from '@/storage/snapshot';
 
-import { addPlaceholders } from './placeholders';
 import {
   excludedShelfIdsDocument,
   listUnsharedChildShelves,
@@ -33,7 +33,10 @@ export function recoverStorage(
   corruptStorage: CorruptStorage,
 ): Promise<void> {
   const { library, documents } = corruptStorage.readableSnapshot;
-  const snapshot = { library: addPlaceholders(library, createUuid), documents };
+  const snapshot = {
+    library: rebuildMissingParents(rebuildMissingBooks(library, createUuid), createUuid),
+    documents,
+  };
   return quarantineUnreadableValues(
     services.storage,
     corruptStorage,

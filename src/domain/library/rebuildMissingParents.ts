@@ -1,9 +1,16 @@
+import { getPhoneTimeZone } from '../calendarDate';
+import type { BaseRecord } from '../records';
 import { findRecord, type Library, listRecords, updateLibrary } from './library';
 import type { LocalRecord } from './recordTable';
 
 // Any version from the server is later than this one and replaces it.
 const PLACEHOLDER_INSTANT = new Date(0).toISOString();
 const PLACEHOLDER_FIELDS = { updatedAt: PLACEHOLDER_INSTANT, deleted: false, pending: false };
+
+/** Whether storage recovery created `record` and the user has not edited it. */
+export function isPlaceholder(record: BaseRecord): boolean {
+  return record.updatedAt === PLACEHOLDER_INSTANT;
+}
 
 /**
  * Adds a placeholder for each shelf or child that books still reference, so that a corrupt child
@@ -28,7 +35,7 @@ export function rebuildMissingParents(library: Library, createId: () => string):
     id,
     childId: knownChild?.id ?? createId(),
     sortMode: 'lastRead',
-    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: getPhoneTimeZone(),
   }));
   const children = [...storedShelves, ...shelves]
     .filter((shelf) => !findRecord(library, 'child', shelf.childId))
@@ -68,6 +75,8 @@ export function rebuildMissingBooks(library: Library, createId: () => string): L
     .filter(([bookId]) => !findRecord(library, 'book', bookId))
     .map<LocalRecord<'book'>>(([id, shelfId], index) => ({
       ...PLACEHOLDER_FIELDS,
+      // The upload creates the book on a server that never had it.
+      pending: true,
       id,
       shelfId,
       list: 'read',

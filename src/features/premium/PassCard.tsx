@@ -22,7 +22,7 @@ function Introduction(): ReactElement {
     <View style={styles.introduction}>
       <Illustration name={areReportsOffered ? 'report' : 'cloud'} />
       <Text role="heading" variant="heading" align="center">
-        {areReportsOffered ? 'See how story time adds up' : 'Room for every cover'}
+        {areReportsOffered ? 'See how story time adds\u00A0up' : 'Room for every cover'}
       </Text>
       <Text tone="secondary" align="center">
         A pass adds {areReportsOffered && 'monthly reports and '}room for more photos. Everything

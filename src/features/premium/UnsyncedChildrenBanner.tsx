@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
+import { formatList } from '@/domain/formatCount';
 import { listChildShelves } from '@/domain/library/queries';
 import { useSyncedChildShelves } from '@/features/sharing/shelfHooks';
 import { useLibrary } from '@/state/hooks';
@@ -16,7 +17,7 @@ export function UnsyncedChildrenBanner(): ReactElement | null {
   if (names.length === 0) return null;
   return (
     <Banner
-      message={`Reports need a shelf that syncs. Not syncing: ${names.join(', ')}.`}
+      message={`Reports need a shelf that syncs, so there won’t be any for ${formatList(names)}.`}
       action={{ label: 'Open Sharing', onPress: () => navigation.navigate('Sharing') }}
     />
   );

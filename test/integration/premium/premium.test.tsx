@@ -95,7 +95,7 @@ describe('offers', () => {
   test('names the child who does not sync and so would get no reports', async () => {
     await openPremium();
 
-    expect(await screen.findByText(/Not syncing: Ren\.$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/won’t be any for Ren\.$/)).toBeOnTheScreen();
   });
 
   test('opens the terms of use', async () => {

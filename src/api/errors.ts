@@ -29,3 +29,7 @@ export class TimeoutError extends NetworkError {}
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+export function getRetryAfterMs(error: unknown): number | null {
+  return error instanceof ApiError || error instanceof NetworkError ? error.retryAfterMs : null;
+}

@@ -53,7 +53,7 @@ export function createWholeNumberSchema(maximum: number): z.ZodType<number, stri
 
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name.');
 
-export const tagSchema = createTextSchema(MAX_TAG_LENGTH).min(1, 'Enter a tag.');
+const tagSchema = createTextSchema(MAX_TAG_LENGTH).min(1, 'Enter a tag.');
 
 const INVALID_ISBN_MESSAGE = 'An ISBN has 10 digits, or 13 that start with 978 or 979.';
 

@@ -14,3 +14,8 @@ export function formatList(items: readonly string[]): string {
   if (items.length <= 1) return items.join('');
   return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
+
+/** A no-break space keeps each number on the line of its unit. */
+export function bindNumbersToUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
+}

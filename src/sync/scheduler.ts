@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from '@/api/errors';
+import { getRetryAfterMs } from '@/api/errors';
 import type { NetworkMonitor } from '@/services/NetworkMonitor';
 import type { LibraryStore } from '@/state/libraryStore';
 
@@ -29,10 +29,6 @@ export interface SyncScheduler {
 }
 
 type Timer = ReturnType<typeof setTimeout>;
-
-function getRetryAfterMs(error: Error): number | null {
-  return error instanceof ApiError || error instanceof NetworkError ? error.retryAfterMs : null;
-}
 
 export function createSyncScheduler(dependencies: SchedulerDependencies): SyncScheduler {
   const { client, store, network, getRandom } = dependencies;

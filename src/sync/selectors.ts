@@ -41,7 +41,7 @@ export function listPausedShelves(snapshot: Snapshot): PausedShelf[] {
 }
 
 /** The number of records on synced shelves that the server does not have yet. */
-export function countWaitingChanges(snapshot: Snapshot): number {
+export function countPendingChanges(snapshot: Snapshot): number {
   return listSyncedShelfIds(snapshot).reduce(
     (sum, shelfId) => sum + listPendingChanges(snapshot.library, shelfId).length,
     0,

@@ -25,11 +25,7 @@ export function getConnection(snapshot: Snapshot, shelfId: string): ShelfConnect
   return connection;
 }
 
-export function setConnection(
-  snapshot: Snapshot,
-  shelfId: string,
-  connection: ShelfConnection,
-): Snapshot {
+function setConnection(snapshot: Snapshot, shelfId: string, connection: ShelfConnection): Snapshot {
   return updateDocument(snapshot, shelfConnectionsDocument, (connections) => ({
     ...connections,
     [shelfId]: connection,

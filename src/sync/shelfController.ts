@@ -10,13 +10,14 @@ import {
   canEditShelf,
   excludedShelfIdsDocument,
   getShelfRole,
+  isShelfSynced,
 } from '@/state/sharingDocuments';
 import { removeShelf } from '@/state/shelfActions';
 import { readDocument, type Snapshot, updateDocument } from '@/storage/snapshot';
 
 import { listPendingChanges } from './localChanges';
 import { addShelfNotice, listLiveReadings, type NoticeDependencies } from './notices';
-import { listSyncedShelfIds, type SameChildCandidate } from './selectors';
+import type { SameChildCandidate } from './selectors';
 import { findConnection, replaceShelfWithCopy } from './shelfConnections';
 import type { SyncClient, SyncDependencies } from './syncClient';
 
@@ -93,7 +94,7 @@ export function createShelfController(dependencies: ControllerDependencies): She
 
   async function leaveOnServer(shelfId: string): Promise<void> {
     const account = readDocument(store.getState(), accountDocument);
-    if (account === null || !listSyncedShelfIds(store.getState()).includes(shelfId)) return;
+    if (account === null || !isShelfSynced(store.getState(), shelfId)) return;
     try {
       await removeMember(httpClient, { shelfId, userId: account.userId });
     } catch (error) {

@@ -5,6 +5,7 @@ import type { Snapshot } from '@/storage/snapshot';
 import { findChild, isCurrentVersion, listPendingChanges } from './localChanges';
 import { addShelfNotice, listLiveReadings, type ShelfNoticeKind } from './notices';
 import { isShelfOrChild } from './rejections';
+import { replaceWithServerCopy } from './replaceWithServerCopy';
 import {
   getConnection,
   replaceDeletedShelf,
@@ -12,7 +13,7 @@ import {
   updateConnection,
 } from './shelfConnections';
 import { updateShelfTimeZone } from './shelfTimeZone';
-import { replaceWithServerCopy, type ShelfRun, transferShelf } from './transferShelf';
+import { type ShelfRun, transferShelf } from './transferShelf';
 
 function removeWithNotice(snapshot: Snapshot, run: ShelfRun, kind: ShelfNoticeKind): Snapshot {
   const { shelfId } = run;

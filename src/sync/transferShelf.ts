@@ -2,24 +2,14 @@ import type { AxiosInstance } from 'axios';
 
 import { TimeoutError } from '@/api/errors';
 import { sendSyncRequest, type ShelfSummary } from '@/api/sync';
-import { type Library, updateLibrary } from '@/domain/library/library';
+import type { Library } from '@/domain/library/library';
 import type { RecordChange } from '@/domain/recordChange';
-import { RECORD_TYPES } from '@/domain/records';
 import type { LibraryStore } from '@/state/libraryStore';
 import { removeShelf } from '@/state/shelfActions';
-import type { Snapshot } from '@/storage/snapshot';
 
 import { applyExchanges, type Exchange } from './applyExchanges';
-import {
-  findChild,
-  getChangeKey,
-  listPendingChanges,
-  type LocalChange,
-  removePendingFlag,
-  storeChanges,
-  takePage,
-} from './localChanges';
-import { addShelfNotice, listLiveReadings, type NoticeDependencies } from './notices';
+import { findChild, type LocalChange, removePendingFlag, takePage } from './localChanges';
+import type { NoticeDependencies } from './notices';
 import { listUnsentChanges, updateRejections } from './rejections';
 import { findConnection, getConnection, updateConnection } from './shelfConnections';
 import type { SyncStatusStore } from './syncStatus';
@@ -46,7 +36,7 @@ export interface ShelfRun extends NoticeDependencies {
   onReceive: (changes: readonly RecordChange[]) => void;
 }
 
-async function sendPage(
+export async function sendPage(
   run: ShelfRun,
   cursor: string | null,
   sentChanges: LocalChange[],
@@ -151,48 +141,4 @@ export async function transferShelf(run: ShelfRun): Promise<void> {
     if (response.cursor === null || !findConnection(store.getState(), shelfId)) return;
     if (!response.hasMore && listChangesToUpload(run).length === 0) return;
   }
-}
-
-function dropPendingChanges(snapshot: Snapshot, run: ShelfRun, received: RecordChange[]): Snapshot {
-  const { shelfId } = run;
-  const pendingChanges = listPendingChanges(snapshot.library, shelfId);
-  const serverTimes = new Map(
-    received.map((change) => [getChangeKey(change), change.record.updatedAt]),
-  );
-  // A change is also pending when only the response to it was lost.
-  const droppedChanges = pendingChanges.filter(
-    (change) => change.record.updatedAt > (serverTimes.get(getChangeKey(change)) ?? ''),
-  );
-  const droppedReadings = listLiveReadings(droppedChanges);
-  const { documents } =
-    droppedChanges.length > 0
-      ? addShelfNotice(snapshot, run, { kind: 'readOnly', shelfId, droppedReadings })
-      : snapshot;
-
-  const erasedIds = Object.fromEntries(
-    RECORD_TYPES.map((type) => [
-      type,
-      pendingChanges.filter(({ recordType }) => recordType === type).map(({ record }) => record.id),
-    ]),
-  );
-  const library = storeChanges(updateLibrary(snapshot.library, {}, erasedIds), received, false);
-  return { library, documents };
-}
-
-/** Downloads the whole shelf, then replaces the pending changes with the server's copy at once. */
-export async function replaceWithServerCopy(run: ShelfRun): Promise<void> {
-  run.status.setState({ phase: 'syncing' });
-  const received: RecordChange[] = [];
-  let page: Pick<Exchange['response'], 'cursor' | 'hasMore'> = { cursor: null, hasMore: true };
-  while (page.hasMore) {
-    const { response } = await sendPage(run, page.cursor, []);
-    received.push(...response.changes);
-    page = response;
-  }
-  await run.store.writeSnapshot((snapshot) =>
-    updateConnection(dropPendingChanges(snapshot, run, received), run.shelfId, {
-      cursor: page.cursor,
-      isRestored: undefined,
-    }),
-  );
 }

@@ -6,7 +6,7 @@ import { RECORD_TYPES } from '@/domain/records';
 import { getShelfRole, memberNamesDocument } from '@/state/sharingDocuments';
 import { deleteChild } from '@/state/shelfActions';
 import { readDocument } from '@/storage/snapshot';
-import { countWaitingChanges, listSameChildCandidates } from '@/sync/selectors';
+import { countPendingChanges, listSameChildCandidates } from '@/sync/selectors';
 import { resetShelf } from '@/sync/shelfConnections';
 
 import { buildReading } from '../../dev/sampleData/recordBuilders';
@@ -171,7 +171,7 @@ describe('deleting a child', () => {
     await owner.runSync();
 
     expect(owner.listChildNames()).toEqual(['Hana']);
-    expect(countWaitingChanges(owner.snapshot)).toBe(0);
+    expect(countPendingChanges(owner.snapshot)).toBe(0);
   });
 });
 

@@ -7,7 +7,7 @@ import { findRecord, listRecords } from '@/domain/library/library';
 import { accountDocument, canEditShelf } from '@/state/sharingDocuments';
 import { deleteChild } from '@/state/shelfActions';
 import { readDocument } from '@/storage/snapshot';
-import { countWaitingChanges, listPausedShelves } from '@/sync/selectors';
+import { countPendingChanges, listPausedShelves } from '@/sync/selectors';
 
 import { buildBook, buildReading } from '../../dev/sampleData/recordBuilders';
 import { createReplyAdapter, rejectAsOffline } from '../../dev/standIns/httpAdapters';
@@ -54,7 +54,7 @@ describe('rule 1: one shelf per request, in pages', () => {
     await partner.runSync();
 
     expect(partner.listShelfIds()).toEqual([ownShelfId]);
-    expect(countWaitingChanges(partner.snapshot)).toBe(0);
+    expect(countPendingChanges(partner.snapshot)).toBe(0);
   });
 
   test('changes are sent parents first', async () => {
@@ -75,7 +75,7 @@ describe('rule 1: one shelf per request, in pages', () => {
     await syncInOrder(owner, partner);
 
     expect(partner.listVisibleReadings()).toHaveLength(6_500);
-    expect(countWaitingChanges(owner.snapshot)).toBe(0);
+    expect(countPendingChanges(owner.snapshot)).toBe(0);
   });
 
   test('long comments are sent in requests under the size limit', async () => {
@@ -309,7 +309,7 @@ describe('rule 10: invalid records', () => {
     await owner.writeRecords({ child: [{ ...child[0], name: 'Ren' }] });
     await owner.runSync();
 
-    expect(countWaitingChanges(owner.snapshot)).toBe(0);
+    expect(countPendingChanges(owner.snapshot)).toBe(0);
   });
 
   test('an outdated app is asked to update and keeps its changes', async () => {
@@ -322,7 +322,7 @@ describe('rule 10: invalid records', () => {
     await owner.sync.syncNow();
 
     expect(owner.sync.status.getState().phase).toBe('updateRequired');
-    expect(countWaitingChanges(owner.snapshot)).toBe(1);
+    expect(countPendingChanges(owner.snapshot)).toBe(1);
   });
 });
 
@@ -440,7 +440,7 @@ describe('rule 11: 403', () => {
     await partner.sync.syncNow();
 
     expect(partner.sync.status.getState().phase).toBe('offline');
-    expect(countWaitingChanges(partner.snapshot)).toBe(1);
+    expect(countPendingChanges(partner.snapshot)).toBe(1);
   });
 });
 

@@ -1,6 +1,6 @@
 import { Client } from 'pg';
 
-import { countWaitingChanges, listPausedShelves } from '@/sync/selectors';
+import { countPendingChanges, listPausedShelves } from '@/sync/selectors';
 
 import {
   createTemporaryDatabase,
@@ -72,7 +72,7 @@ describe('rule 13: absence deletes nothing', () => {
     await supporter.runSync();
 
     expect(supporter.listVisibleReadings()).toHaveLength(1);
-    expect(countWaitingChanges(supporter.snapshot)).toBe(0);
+    expect(countPendingChanges(supporter.snapshot)).toBe(0);
   });
 
   test("only the owner's phone creates a lost shelf again", async () => {

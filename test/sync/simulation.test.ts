@@ -1,7 +1,7 @@
 // SYNC_SEED_COUNT=1000 runs more seeds. SYNC_FIRST_SEED=123 SYNC_SEED_COUNT=1 repeats one.
 import { listRecords } from '@/domain/library/library';
 import { RECORD_TYPES } from '@/domain/records';
-import { countWaitingChanges } from '@/sync/selectors';
+import { countPendingChanges } from '@/sync/selectors';
 
 import type { FamilyModel } from './simulation/FamilyModel';
 import { Simulation } from './simulation/Simulation';
@@ -69,7 +69,7 @@ test.each(SEEDS)('three phones converge on the model with seed %i', async (seed)
   expect(listRecords(owner.library, 'child')).toMatchObject(model.listExpectedRecords('child'));
   phones.forEach((phone, phoneIndex) => {
     expect(getAllRecords(phone)).toEqual(getAllRecords(owner));
-    expect(countWaitingChanges(phone.snapshot)).toBe(0);
+    expect(countPendingChanges(phone.snapshot)).toBe(0);
     const reportedCount = phone.notices.reduce(
       (sum, notice) => sum + (notice.kind === 'readOnly' ? notice.droppedReadingCount : 0),
       0,

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import type { BackupCounts } from '@/domain/backup/backupCounts';
+import { bindNumbersToUnits } from '@/domain/formatCount';
 import type { Instant } from '@/domain/records';
 import { useApp } from '@/state/AppContext';
 import { useToday } from '@/state/hooks';
@@ -23,8 +24,7 @@ export function BackupRow({ icon, backup, onPress }: BackupRowProps): ReactEleme
   return (
     <ListRow
       title={title}
-      // A no-break space keeps each number on the line of its noun.
-      subtitle={subtitle.replace(/(\d) /g, '$1\u00A0')}
+      subtitle={bindNumbersToUnits(subtitle)}
       accessibilityLabel={`${title}, ${subtitle}`}
       leading={<IconTile icon={icon} />}
       hasChevron

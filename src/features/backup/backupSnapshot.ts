@@ -65,7 +65,7 @@ export function getSnapshotFingerprint(snapshot: Snapshot): string {
 }
 
 /** The shelves whose records on the phone can hold unsent changes or the family's newer ones. */
-export function listSyncedShelfIds(snapshot: Snapshot, backup: Backup): string[] {
+export function listMergedShelfIds(snapshot: Snapshot, backup: Backup): string[] {
   const accountId = getAccountId(snapshot);
   return Object.entries(readDocument(snapshot, shelfConnectionsDocument))
     .filter(([shelfId, connection]) => {
@@ -103,7 +103,7 @@ function restoreConnections(
 
 /** Returns the phone's data after restoring `backup`. A synced shelf is merged in either mode. */
 export function applyBackup(snapshot: Snapshot, backup: Backup, mode: RestoreMode): Snapshot {
-  const keptShelfIds = new Set(listSyncedShelfIds(snapshot, backup));
+  const keptShelfIds = new Set(listMergedShelfIds(snapshot, backup));
   if (mode === 'merge') {
     for (const { shelf } of listChildShelves(snapshot.library)) keptShelfIds.add(shelf.id);
   }

@@ -3,7 +3,7 @@ import { hasRecordsOutsideBackup } from '@/domain/backup/restoreLibrary';
 import { listChildShelves } from '@/domain/library/queries';
 import type { Snapshot } from '@/storage/snapshot';
 
-import { type Backup, listSyncedShelfIds } from './backupSnapshot';
+import { type Backup, listMergedShelfIds } from './backupSnapshot';
 
 export interface RestoreDescription {
   childNames: string[];
@@ -17,10 +17,10 @@ export interface RestoreDescription {
 
 /** What the confirmation tells the user about restoring `backup` over `snapshot`. */
 export function describeRestore(snapshot: Snapshot, backup: Backup): RestoreDescription {
-  const syncedShelfIds = listSyncedShelfIds(snapshot, backup);
+  const mergedShelfIds = listMergedShelfIds(snapshot, backup);
   const replacedShelfIds = listChildShelves(snapshot.library)
     .map(({ shelf }) => shelf.id)
-    .filter((shelfId) => !syncedShelfIds.includes(shelfId));
+    .filter((shelfId) => !mergedShelfIds.includes(shelfId));
   const phoneCounts = getBackupCounts(snapshot.library);
   return {
     childNames: listChildShelves(backup.library).map(({ child }) => child.name),
@@ -29,6 +29,6 @@ export function describeRestore(snapshot: Snapshot, backup: Backup): RestoreDesc
     isRemovingRecords: replacedShelfIds.some((shelfId) =>
       hasRecordsOutsideBackup(snapshot.library, backup.library, shelfId),
     ),
-    hasSharedShelves: syncedShelfIds.length > 0 || backup.sharedShelves.length > 0,
+    hasSharedShelves: mergedShelfIds.length > 0 || backup.sharedShelves.length > 0,
   };
 }

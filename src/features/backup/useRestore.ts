@@ -8,7 +8,7 @@ import { useApp } from '@/state/AppContext';
 
 import type { UndoPoint } from './backupDocuments';
 import { useBackupController } from './BackupProvider';
-import { listSyncedShelfIds, type RestoreMode } from './backupSnapshot';
+import { listMergedShelfIds, type RestoreMode } from './backupSnapshot';
 import { formatBooksAndReadings } from './formatCounts';
 import type { RestoreOutcome, RestoreSource } from './restoreBackup';
 import { loadUndoPoint } from './restoreSources';
@@ -30,7 +30,7 @@ export function useRestore(
   async function undoRestore(undoPoint: UndoPoint): Promise<void> {
     try {
       const source = await loadUndoPoint(services, undoPoint);
-      const keepsSharedShelves = listSyncedShelfIds(store.getState(), source.backup).length > 0;
+      const keepsSharedShelves = listMergedShelfIds(store.getState(), source.backup).length > 0;
       await controller.restore(source, 'replace');
       showToast({
         message: keepsSharedShelves

@@ -40,7 +40,7 @@ export function isShelfCovered(entitlement: Entitlement, shelfId: string): boole
 }
 
 /** True if only the account's own pass covers the shelf, and it ends for good before `time`. */
-export function isCoverEndingBefore(
+export function isCoverageEndingBefore(
   entitlement: Entitlement,
   shelfId: string,
   time: Date,

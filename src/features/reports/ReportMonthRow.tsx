@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 
 import type { ReportEntry, UnwrittenReport } from '@/api/reports';
 import { ListRow } from '@/components/ListRow';
+import { bindNumbersToUnits } from '@/domain/formatCount';
 
 import { IconCover, ROW_COVER_SIZE } from './IconCover';
 import { ReportCover } from './ReportCover';
@@ -17,10 +18,6 @@ const UNWRITTEN_STATES: Record<UnwrittenReport['status'], { icon: LucideIcon; te
   empty: { icon: Moon, text: 'No readings that month' },
   failed: { icon: CircleAlert, text: 'We couldn’t write this report. Your readings are safe.' },
 };
-
-function bindNumbersToUnits(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00A0');
-}
 
 export function ReportMonthRow({ report }: { report: ReportEntry }): ReactElement {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { isCoverEndingBefore, isShelfCovered } from '@/features/premium/tiers';
+import { isCoverageEndingBefore, isShelfCovered } from '@/features/premium/tiers';
 import { useEntitlement } from '@/features/premium/useEntitlement';
 import { useSyncedChildShelves } from '@/features/sharing/shelfHooks';
 import { useAccount } from '@/features/sharing/syncHooks';
@@ -30,7 +30,7 @@ export function useReportListStatus(
     if (queries.some((query) => query.isError)) return 'failed';
     if (!entitlement || !isShelfCovered(entitlement, shelfId)) return 'noPass';
     if (!isSynced) return 'notSynced';
-    return isCoverEndingBefore(entitlement, shelfId, nextReportDate) ? 'passEnding' : 'covered';
+    return isCoverageEndingBefore(entitlement, shelfId, nextReportDate) ? 'passEnding' : 'covered';
   }
 
   return { status: getStatus(), reload: () => queries.forEach((query) => void query.refetch()) };

@@ -1,19 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
-import { Button } from '@/components/Button';
 import { formatCode } from '@/domain/codes';
 
-import {
-  CodeField,
-  DisplayNameField,
-  StorageConsent,
-  UploadedChildrenField,
-} from './accountFields';
+import { CodeField } from './accountFields';
 import { EarlierAccountWarning } from './EarlierAccountWarning';
 import { acceptInviteFormSchema, signedInAcceptInviteFormSchema } from './formSchemas';
+import { NewAccountFields } from './NewAccountFields';
 import { RequestFormScreen } from './RequestFormScreen';
 import { useAccount, useSync } from './syncHooks';
 import { useRequestSubmission } from './useRequestSubmission';
@@ -63,17 +58,9 @@ export function AcceptInviteForm({ linkCode, onAccepted }: AcceptInviteFormProps
         hint={linkCode ? undefined : 'You can also paste the invite link.'}
       />
       {!account && (
-        <>
-          <DisplayNameField control={form.control} name="displayName" />
-          <UploadedChildrenField control={form.control} name="uploadedShelfIds" />
-          <StorageConsent />
-          <Button
-            label="I already have a recovery code"
-            variant="plain"
-            size="small"
-            onPress={openSignIn}
-          />
-        </>
+        <FormProvider {...form}>
+          <NewAccountFields onSignIn={openSignIn} />
+        </FormProvider>
       )}
     </RequestFormScreen>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ChildShelf } from '@/domain/library/queries';
 import { useLibraryState } from '@/state/hooks';
-import { listSyncedShelfIds } from '@/sync/selectors';
+import { isShelfSynced } from '@/state/sharingDocuments';
 
 import { RequestDialog } from './RequestDialog';
 import { useSync } from './syncHooks';
@@ -13,7 +13,7 @@ interface LeaveShelfDialogProps extends ChildShelf {
 
 export function LeaveShelfDialog({ child, shelf, onClose }: LeaveShelfDialogProps): ReactElement {
   const sync = useSync();
-  const isSynced = useLibraryState((state) => listSyncedShelfIds(state).includes(shelf.id));
+  const isSynced = useLibraryState((state) => isShelfSynced(state, shelf.id));
   return (
     <RequestDialog
       title={`Leave ${child.name}’s shelf?`}

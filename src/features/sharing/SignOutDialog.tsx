@@ -6,7 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { formatCount } from '@/domain/formatCount';
 import { useLibraryState } from '@/state/hooks';
-import { countWaitingChanges } from '@/sync/selectors';
+import { countPendingChanges } from '@/sync/selectors';
 
 import { RequestDialog } from './RequestDialog';
 import { useSync } from './syncHooks';
@@ -14,7 +14,7 @@ import { useSync } from './syncHooks';
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const sync = useSync();
   const navigation = useNavigation();
-  const waitingCount = useLibraryState(countWaitingChanges);
+  const pendingCount = useLibraryState(countPendingChanges);
 
   function openRecoveryCode(): void {
     onClose();
@@ -31,10 +31,10 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
       successMessage="Signed out"
       onClose={onClose}
     >
-      {waitingCount > 0 && (
+      {pendingCount > 0 && (
         <Banner
           tone="warning"
-          message={`${formatCount(waitingCount, 'change')} won’t reach your family until you sign back in.`}
+          message={`${formatCount(pendingCount, 'change')} won’t reach your family until you sign back in.`}
         />
       )}
       <Button

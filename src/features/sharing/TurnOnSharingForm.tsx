@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
-import { Button } from '@/components/Button';
 import { useRootNavigation } from '@/features/shell/useRootNavigation';
 
-import { DisplayNameField, StorageConsent, UploadedChildrenField } from './accountFields';
 import { EarlierAccountWarning } from './EarlierAccountWarning';
 import { newAccountFormSchema } from './formSchemas';
+import { NewAccountFields } from './NewAccountFields';
 import { RequestFormScreen } from './RequestFormScreen';
 import { useUnsharedChildShelves } from './shelfHooks';
 import { useSync } from './syncHooks';
@@ -38,15 +37,9 @@ export function TurnOnSharingForm({ onAccountCreated }: TurnOnSharingFormProps):
       submission={submission}
     >
       <EarlierAccountWarning onSignIn={openSignIn} />
-      <DisplayNameField control={form.control} name="displayName" />
-      <UploadedChildrenField control={form.control} name="uploadedShelfIds" />
-      <StorageConsent />
-      <Button
-        label="I already have a recovery code"
-        variant="plain"
-        size="small"
-        onPress={openSignIn}
-      />
+      <FormProvider {...form}>
+        <NewAccountFields onSignIn={openSignIn} />
+      </FormProvider>
     </RequestFormScreen>
   );
 }

@@ -1,9 +1,7 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/Banner';
 import { FormTextField } from '@/components/FormTextField';
 import { fonts } from '@/theme/typography';
 
@@ -62,15 +60,6 @@ export function UploadedChildrenField<Values extends FieldValues>(
       childShelves={childShelves}
       value={field.value}
       onChange={field.onChange}
-    />
-  );
-}
-
-export function StorageConsent(): ReactElement {
-  return (
-    <Banner
-      icon={ShieldCheck}
-      message="By continuing, you agree that your name and the shared records (children’s names, birthdays, books, readings and cover photos) are stored on the Oncemore server. You can delete your account at any time."
     />
   );
 }

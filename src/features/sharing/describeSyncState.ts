@@ -5,7 +5,7 @@ export interface SyncFacts {
   phase: SyncStatus['phase'];
   isOnline: boolean;
   /** Excludes rejected changes. */
-  waitingCount: number;
+  pendingCount: number;
   rejectedCount: number;
   hasSynced: boolean;
 }
@@ -17,29 +17,29 @@ export interface SyncDescription {
 }
 
 export function describeSyncState(facts: SyncFacts): SyncDescription {
-  const { phase, isOnline, waitingCount, rejectedCount, hasSynced } = facts;
-  const isWaiting = waitingCount > 0;
-  const waitingTitle = `${formatCount(waitingCount, 'change')} waiting`;
-  const safeHere = waitingCount === 1 ? 'It’s safe here' : 'They’re safe here';
+  const { phase, isOnline, pendingCount, rejectedCount, hasSynced } = facts;
+  const hasPendingChanges = pendingCount > 0;
+  const pendingTitle = `${formatCount(pendingCount, 'change')} waiting`;
+  const safeHere = pendingCount === 1 ? 'It’s safe here' : 'They’re safe here';
 
   if (phase === 'updateRequired') {
     const message = 'Update Oncemore to keep sharing. Everything you log is safe here until then.';
     return { kind: 'problem', title: 'Update needed', message };
   }
   if (!isOnline) {
-    const message = isWaiting
+    const message = hasPendingChanges
       ? `${safeHere} and will send when you’re online.`
       : 'Keep logging. Changes will send when you’re online.';
-    return { kind: 'offline', title: isWaiting ? waitingTitle : 'You’re offline', message };
+    return { kind: 'offline', title: hasPendingChanges ? pendingTitle : 'You’re offline', message };
   }
   if (phase === 'offline' || phase === 'failed') {
-    const message = isWaiting
+    const message = hasPendingChanges
       ? `${safeHere}. We can’t connect right now and will keep trying.`
       : 'Everything is safe on this phone. We’ll keep trying.';
-    return { kind: 'problem', title: isWaiting ? waitingTitle : 'Can’t connect', message };
+    return { kind: 'problem', title: hasPendingChanges ? pendingTitle : 'Can’t connect', message };
   }
-  if (isWaiting) {
-    const title = `Sending ${formatCount(waitingCount, 'change')}`;
+  if (hasPendingChanges) {
+    const title = `Sending ${formatCount(pendingCount, 'change')}`;
     return { kind: 'active', title, message: 'You can keep using the app.' };
   }
   if (phase === 'syncing' || !hasSynced) {

@@ -2,9 +2,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { type ChildShelf, listChildShelves } from '@/domain/library/queries';
 import { useLibraryState } from '@/state/hooks';
-import { listUnsharedChildShelves } from '@/state/sharingDocuments';
+import { isShelfSynced, listUnsharedChildShelves } from '@/state/sharingDocuments';
 import type { Snapshot } from '@/storage/snapshot';
-import { listSyncedShelfIds } from '@/sync/selectors';
 
 /** The children who exist only on this phone. */
 export function useUnsharedChildShelves(): readonly ChildShelf[] {
@@ -13,8 +12,9 @@ export function useUnsharedChildShelves(): readonly ChildShelf[] {
 
 /** The children who sync under the signed-in account. */
 export function listSyncedChildShelves(snapshot: Snapshot): ChildShelf[] {
-  const shelfIds = listSyncedShelfIds(snapshot);
-  return listChildShelves(snapshot.library).filter(({ shelf }) => shelfIds.includes(shelf.id));
+  return listChildShelves(snapshot.library).filter(({ shelf }) =>
+    isShelfSynced(snapshot, shelf.id),
+  );
 }
 
 export function useSyncedChildShelves(): readonly ChildShelf[] {

@@ -1,5 +1,5 @@
 import { useIsOnline, useLibraryState } from '@/state/hooks';
-import { countWaitingChanges } from '@/sync/selectors';
+import { countPendingChanges } from '@/sync/selectors';
 
 import { describeSyncState, type SyncDescription } from './describeSyncState';
 import { useSyncStatus } from './syncHooks';
@@ -9,7 +9,7 @@ export function useSyncDescription(): SyncDescription {
   return describeSyncState({
     phase: useSyncStatus((status) => status.phase),
     isOnline: useIsOnline(),
-    waitingCount: Math.max(0, useLibraryState(countWaitingChanges) - rejectedCount),
+    pendingCount: Math.max(0, useLibraryState(countPendingChanges) - rejectedCount),
     rejectedCount,
     hasSynced: useSyncStatus((status) => status.lastSyncedAt !== null),
   });

@@ -30,6 +30,7 @@ export function useSortedBooks(shelf: Shelf): SortedBooks {
   const refreshOrder = useCallback(() => setSortLibrary(store.getState().library), [store]);
 
   useEffect(() => navigation.addListener('focus', refreshOrder), [navigation, refreshOrder]);
+  // As the cleanup function, it runs each time `isForeground` changes and not on mount.
   useEffect(() => refreshOrder, [isForeground, refreshOrder]);
 
   const books = useMemo(

@@ -11,7 +11,6 @@ import { ListGroup } from '@/components/ListGroup';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
-import { useToast } from '@/components/toast/useToast';
 import { formatAge } from '@/domain/age';
 import { formatCount } from '@/domain/formatCount';
 import { findChildShelf } from '@/domain/library/queries';
@@ -22,25 +21,22 @@ import { ReportBookRow } from '@/features/reports/ReportBookRow';
 import { ReportItemGroup } from '@/features/reports/ReportItemGroup';
 import { formatMonthName, formatSharedReport, parseMonth } from '@/features/reports/reportText';
 import { useReports } from '@/features/reports/useReports';
+import { useTextSharing } from '@/features/sharing/useTextSharing';
 import { MissingRecordScreen } from '@/features/shell/MissingRecordScreen';
 import type { ScreenProps } from '@/navigation/routes';
-import { useApp } from '@/state/AppContext';
 import { useLibrary } from '@/state/hooks';
 import { AccentScope } from '@/theme/AccentScope';
 
 function Report({ report, child }: { report: MonthlyReport; child: Child }): ReactElement {
   const navigation = useNavigation();
-  const { shareSheet } = useApp().services;
-  const { showToast } = useToast();
+  const shareText = useTextSharing();
   const { statistics } = report;
   const month = parseMonth(report.month);
   const age = formatAge(child.birthday, endOfMonth(month));
   const caption = [child.name, age, month.getFullYear()].filter(Boolean).join(' · ');
 
   function shareReport(): void {
-    shareSheet
-      .shareText(formatSharedReport(report, child.name))
-      .catch(() => showToast({ message: 'Couldn’t share the report', tone: 'danger' }));
+    shareText(formatSharedReport(report, child.name));
   }
 
   return (

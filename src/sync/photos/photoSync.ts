@@ -1,8 +1,8 @@
-import { ApiError, NetworkError } from '@/api/errors';
+import { getRetryAfterMs } from '@/api/errors';
 import { collectUsedPhotoIds } from '@/domain/photos';
 import type { Book } from '@/domain/records';
 import type { AppDependencies } from '@/state/AppContext';
-import { accountDocument } from '@/state/sharingDocuments';
+import { accountDocument, isShelfSynced } from '@/state/sharingDocuments';
 import { readDocument } from '@/storage/snapshot';
 
 import { listSyncedShelfIds } from '../selectors';
@@ -32,9 +32,8 @@ interface ShelfCheck {
 }
 
 function getRetryDelayMs(retryCount: number, error?: unknown): number {
-  const isHttpError = error instanceof ApiError || error instanceof NetworkError;
   const backoffMs = FIRST_RETRY_DELAY_MS * 2 ** retryCount;
-  return Math.min(MAX_RETRY_DELAY_MS, (isHttpError ? error.retryAfterMs : null) ?? backoffMs);
+  return Math.min(MAX_RETRY_DELAY_MS, getRetryAfterMs(error) ?? backoffMs);
 }
 
 /**
@@ -52,10 +51,10 @@ export function createPhotoSync(
   let lastRun = Promise.resolve();
   let queuedRun: Promise<void> | null = null;
 
-  function isShelfSynced(shelfId: string, accountId: string): boolean {
+  function isSyncedUnderAccount(shelfId: string, accountId: string): boolean {
     const snapshot = store.getState();
     const isSameAccount = readDocument(snapshot, accountDocument)?.userId === accountId;
-    return isSameAccount && listSyncedShelfIds(snapshot).includes(shelfId);
+    return isSameAccount && isShelfSynced(snapshot, shelfId);
   }
 
   function listResults(): ShelfPhotoResult[] {
@@ -79,7 +78,7 @@ export function createPhotoSync(
         shelfId,
         photoIds: collectUsedPhotoIds(books ?? [], getNow()),
         countedPhotoIds: new Set(listResults().flatMap((other) => [...other.serverPhotoIds])),
-        isActive: () => isShelfSynced(shelfId, accountId),
+        isActive: () => isSyncedUnderAccount(shelfId, accountId),
       });
       delayMs = result.isComplete ? RECHECK_DELAY_MS : getRetryDelayMs(retryCount);
       retryCount = result.isComplete ? 0 : retryCount + 1;
@@ -106,12 +105,12 @@ export function createPhotoSync(
   async function checkShelves(): Promise<void> {
     queuedRun = null;
     checksByShelfId.forEach(({ accountId }, shelfId) => {
-      if (!isShelfSynced(shelfId, accountId)) checksByShelfId.delete(shelfId);
+      if (!isSyncedUnderAccount(shelfId, accountId)) checksByShelfId.delete(shelfId);
     });
     const accountId = readDocument(store.getState(), accountDocument)?.userId;
     if (accountId === undefined) return;
     for (const shelfId of listSyncedShelfIds(store.getState())) {
-      if (!isShelfSynced(shelfId, accountId)) return;
+      if (!isSyncedUnderAccount(shelfId, accountId)) return;
       await checkShelfIfDue(shelfId, accountId);
     }
     await updateLimitNotice(accountId);

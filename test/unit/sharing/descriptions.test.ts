@@ -5,7 +5,7 @@ import { describeRequestError } from '@/features/sharing/requestErrors';
 const SYNCED: SyncFacts = {
   phase: 'idle',
   isOnline: true,
-  waitingCount: 0,
+  pendingCount: 0,
   rejectedCount: 0,
   hasSynced: true,
 };
@@ -14,12 +14,12 @@ test.each<[Partial<SyncFacts>, string]>([
   [{}, 'Up to date'],
   [{ hasSynced: false }, 'Catching up'],
   [{ phase: 'syncing' }, 'Catching up'],
-  [{ waitingCount: 1 }, 'Sending 1 change'],
+  [{ pendingCount: 1 }, 'Sending 1 change'],
   [{ isOnline: false }, 'You’re offline'],
-  [{ isOnline: false, waitingCount: 1200 }, '1,200 changes waiting'],
+  [{ isOnline: false, pendingCount: 1200 }, '1,200 changes waiting'],
   [{ phase: 'failed' }, 'Can’t connect'],
-  [{ phase: 'offline', waitingCount: 3 }, '3 changes waiting'],
-  [{ phase: 'updateRequired', waitingCount: 3 }, 'Update needed'],
+  [{ phase: 'offline', pendingCount: 3 }, '3 changes waiting'],
+  [{ phase: 'updateRequired', pendingCount: 3 }, 'Update needed'],
   [{ rejectedCount: 2 }, '2 changes not shared'],
 ])('the sync state %j is titled "%s"', (facts, expectedTitle) => {
   expect(describeSyncState({ ...SYNCED, ...facts }).title).toBe(expectedTitle);

@@ -1,4 +1,4 @@
-import { countWaitingChanges } from '@/sync/selectors';
+import { countPendingChanges } from '@/sync/selectors';
 
 import { createFakeServer, type FakeServer } from '../../../dev/fakeServer/createFakeServer';
 import { createReplyAdapter } from '../../../dev/standIns/httpAdapters';
@@ -109,7 +109,7 @@ describe('rule 14: schedule', () => {
     await advanceTime(1_000 + 10_000);
 
     expect(owner.sync.status.getState().phase).toBe('offline');
-    expect(countWaitingChanges(owner.snapshot)).toBe(1);
+    expect(countPendingChanges(owner.snapshot)).toBe(1);
   });
 
   test.each([

@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 
 import { MAX_COMMENT_LENGTH } from '@/domain/limits';
 import { dismissNotice } from '@/sync/notices';
-import { countWaitingChanges } from '@/sync/selectors';
+import { countPendingChanges } from '@/sync/selectors';
 
 import { createFakeServer, type FakeServer } from '../../../dev/fakeServer/createFakeServer';
 import { buildReading } from '../../../dev/sampleData/recordBuilders';
@@ -29,7 +29,7 @@ test.each([
   await owner.sync.syncNow();
 
   expect(owner.sync.status.getState().phase).toBe(phase);
-  expect(countWaitingChanges(owner.snapshot)).toBe(1);
+  expect(countPendingChanges(owner.snapshot)).toBe(1);
 });
 
 test('a server error on one shelf does not block the next', async () => {
@@ -40,7 +40,7 @@ test('a server error on one shelf does not block the next', async () => {
   const { outcome } = await owner.sync.syncNow();
 
   expect(outcome).toBe('failed');
-  expect(countWaitingChanges(owner.snapshot)).toBe(1);
+  expect(countPendingChanges(owner.snapshot)).toBe(1);
 });
 
 test('a poll that finds nothing writes nothing and never shows syncing', async () => {
@@ -114,5 +114,5 @@ test('an upload that times out is retried in smaller pages', async () => {
   await owner.sync.syncNow();
   await owner.sync.syncNow();
 
-  expect(countWaitingChanges(owner.snapshot)).toBe(0);
+  expect(countPendingChanges(owner.snapshot)).toBe(0);
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-export const previewSettingsSchema = z.object({
+const previewSettingsSchema = z.object({
   platform: z.enum(['ios', 'android']).default('ios'),
   textSize: z.enum(['100%', '200%']).default('100%'),
   systemBars: z.enum(['hidden', 'visible']).default('hidden'),

@@ -1,6 +1,11 @@
 import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
-import { createReplyAdapter, type HttpReply, rejectAsOffline } from '../standIns/httpAdapters';
+import {
+  createErrorReply,
+  createReplyAdapter,
+  type HttpReply,
+  rejectAsOffline,
+} from '../standIns/httpAdapters';
 import { createFakeRoutes, type FakeRoutes } from './createFakeRoutes';
 import { FakeApiError, FakeDatabase } from './FakeDatabase';
 
@@ -49,7 +54,7 @@ export function createFakeServer(getNow: () => Date = () => new Date()): FakeSer
       return routeRequest(request);
     } catch (error) {
       if (!(error instanceof FakeApiError)) throw error;
-      return { status: error.status, data: { error: { code: error.code, message: error.code } } };
+      return createErrorReply(error.status, error.code);
     }
   }
 

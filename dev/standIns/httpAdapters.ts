@@ -15,6 +15,11 @@ export type RequestHandler = (
   request: InternalAxiosRequestConfig,
 ) => HttpReply | Promise<HttpReply>;
 
+/** A reply with the API's error body. */
+export function createErrorReply(status: number, code: string): HttpReply {
+  return { status, data: { error: { code, message: code } } };
+}
+
 /** Rejects `request` as axios does when the phone has no connection. */
 export async function rejectAsOffline(request: InternalAxiosRequestConfig): Promise<never> {
   throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);

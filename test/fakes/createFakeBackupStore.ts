@@ -6,7 +6,7 @@ import {
 } from '@/services/BackupStore';
 import type { Services } from '@/services/Services';
 
-/** One Google account's files. Give it to a second phone's store to simulate a reinstall. */
+/** One Google account's files. */
 export interface FakeDrive {
   emailAddress: string;
   /** Newest first. */
@@ -23,7 +23,8 @@ export interface FakeBackupStore extends BackupStore {
 
 export const FAKE_CONSENT_URL = 'https://accounts.google.test/consent';
 
-export function createFakeDrive(emailAddress = 'parent@example.com'): FakeDrive {
+function createFakeDrive(): FakeDrive {
+  const emailAddress = 'parent@example.com';
   return { emailAddress, backups: [], photos: new Map(), recoveryCodes: new Map() };
 }
 

@@ -1,6 +1,6 @@
 import type { InternalAxiosRequestConfig } from 'axios';
 
-import type { HttpReply } from '../../dev/standIns/httpAdapters';
+import { createErrorReply, type HttpReply } from '../../dev/standIns/httpAdapters';
 
 const PHOTO_PATH = /^\/shelves\/([^/]+)\/photos(?:\/(.+))?$/;
 
@@ -10,10 +10,6 @@ export interface FakePhotoServer {
   photoLimit: number;
   /** Returns undefined for a request to any other route. */
   handleRequest(request: InternalAxiosRequestConfig): HttpReply | undefined;
-}
-
-export function createErrorReply(status: number, code: string): HttpReply {
-  return { status, data: { error: { code, message: code } } };
 }
 
 /** The photo routes for one account, without decoding or membership checks. */

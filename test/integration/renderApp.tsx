@@ -27,6 +27,14 @@ export async function restartApp(services: ReturnType<typeof createFakeServices>
   return launchApp(services);
 }
 
+export function findHeading(name: string | RegExp) {
+  return screen.findByRole('heading', { name });
+}
+
+export function findAlert(name: RegExp) {
+  return screen.findByRole('alert', { name });
+}
+
 /** Waits for the control with this role and name, and presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
   await userEvent.press(await screen.findByRole(role, { name }));

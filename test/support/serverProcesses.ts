@@ -28,11 +28,11 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   return { url: script.url, drop: () => script.stop() };
 }
 
-/** Starts one server process on `database`. Pass an earlier process's `url` to take over its port. */
-export function startServer(database: TemporaryDatabase, url?: string): Promise<ServerProcess> {
+/** Starts one server process on `database`. */
+export function startServer(database: TemporaryDatabase): Promise<ServerProcess> {
   return startScript('dev/main.ts', 'Oncemore server: ', {
     DATABASE_URL: database.url,
-    PORT: url === undefined ? '0' : new URL(url).port,
+    PORT: '0',
   });
 }
 

@@ -25,7 +25,7 @@ import {
   buildSnapshot,
 } from '../../dev/sampleData/recordBuilders';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { startTemporaryServer } from '../support/serverProcesses';
+import { setUpTemporaryServer } from './support/setUpTemporaryServer';
 
 const TITLE = '"Hi", 🐛 ぐり\\';
 const COMMENT = 'Asked for it twice.\nThen once more.';
@@ -34,11 +34,7 @@ const PHOTO_BYTES = new Uint8Array([0xff, 0xd8, 0x00, 0x80]);
 
 type Phone = Awaited<ReturnType<typeof connectPhone>>;
 
-let server: Awaited<ReturnType<typeof startTemporaryServer>>;
-beforeAll(async () => {
-  server = await startTemporaryServer();
-});
-afterAll(() => server.stop());
+const server = setUpTemporaryServer();
 
 /** Allows access on the fake Google's consent page, and returns the link back to the app. */
 async function allowAccess(consentUrl: string, emailAddress: string): Promise<string> {

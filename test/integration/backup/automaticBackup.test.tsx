@@ -3,9 +3,18 @@ import { addHours } from 'date-fns/addHours';
 
 import type { FakeServices } from '../../fakes/createFakeServices';
 import { buildHistory } from '../../fixtures/backups';
+import { account } from '../../fixtures/family';
 import { emitAppState } from '../emitAppState';
-import { createPhone, launchApp, openTab, pressButton, renderApp, restartApp } from '../renderApp';
-import { backUpNow, createConnectedPhone, findAlert, launchOnBackupScreen } from './backupActions';
+import {
+  createPhone,
+  findAlert,
+  launchApp,
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../renderApp';
+import { backUpNow, createConnectedPhone, launchOnBackupScreen } from './backupActions';
 
 const LOG_READING = 'Log a reading of Moon Slippers';
 const FAILURE_NOTICE = /Automatic backup isn’t working/;
@@ -142,7 +151,6 @@ describe('the suggestion to back up', () => {
   });
 
   test('is not made while sharing', async () => {
-    const account = { userId: '11111111-1111-4111-8111-111111111111', displayName: 'Mom' };
     const phone = createPhone(buildHistory(20), { account });
     await phone.tokenStore.setToken('session', 'session-token');
 

@@ -57,10 +57,6 @@ export async function backUpNow() {
   await screen.findByText('Backed up to Google Drive');
 }
 
-export function findAlert(name: RegExp) {
-  return screen.findByRole('alert', { name });
-}
-
 export function findShelfCaption(readingCount: number) {
   return screen.findByText(`1 book · ${readingCount} readings`);
 }

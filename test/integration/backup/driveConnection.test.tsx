@@ -5,13 +5,12 @@ import { getPhotoLocation } from '@/storage/photoFiles';
 import { FAKE_CONSENT_URL } from '../../fakes/createFakeBackupStore';
 import { buildHistory } from '../../fixtures/backups';
 import { oneChild } from '../../fixtures/family';
-import { createPhone, pressButton, restartApp } from '../renderApp';
+import { createPhone, findAlert, pressButton, restartApp } from '../renderApp';
 import {
   addDriveBackup,
   CONSENT_LINK,
   createConnectedPhone,
   deliverLink,
-  findAlert,
   launchOnBackupScreen,
   PHOTO_BYTES,
   PHOTO_ID,

@@ -4,13 +4,12 @@ import { getPhotoLocation } from '@/storage/photoFiles';
 
 import type { FakeServices } from '../../fakes/createFakeServices';
 import { buildBackupText, buildHistory } from '../../fixtures/backups';
-import { oneChild } from '../../fixtures/family';
-import { createPhone, launchApp, pressButton, restartApp } from '../renderApp';
+import { account, oneChild } from '../../fixtures/family';
+import { createPhone, findAlert, launchApp, pressButton, restartApp } from '../renderApp';
 import {
   addDriveBackup,
   CONSENT_LINK,
   deliverLink,
-  findAlert,
   findShelfCaption,
   PHOTO_BYTES,
   PHOTO_ID,
@@ -133,7 +132,6 @@ test('a failed photo does not fail the restore, and returns at the next launch',
 
 test('signing in is offered when Drive has no recovery code for the backup', async () => {
   const phone = createPhone();
-  const account = { userId: '11111111-1111-4111-8111-111111111111', displayName: 'Mom' };
   addDriveBackup(phone, oneChild, { account });
 
   await restoreFromDriveAtFirstLaunch(phone);

@@ -4,13 +4,12 @@ import { parseBackup } from '@/domain/backup/parseBackup';
 import { getPhotoLocation } from '@/storage/photoFiles';
 
 import { buildHistory } from '../../fixtures/backups';
-import { moonBook, oneChild } from '../../fixtures/family';
-import { createPhone, pressButton } from '../renderApp';
+import { account, moonBook, oneChild } from '../../fixtures/family';
+import { createPhone, findAlert, pressButton } from '../renderApp';
 import {
   addDriveBackup,
   backUpNow,
   createConnectedPhone,
-  findAlert,
   launchOnBackupScreen,
   PHOTO_BYTES,
   PHOTO_ID,
@@ -168,7 +167,6 @@ describe('with a cover photo', () => {
 });
 
 test('the recovery code is stored separately and never in the backup', async () => {
-  const account = { userId: '11111111-1111-4111-8111-111111111111', displayName: 'Mom' };
   const phone = createConnectedPhone(oneChild, {}, { account });
   await phone.tokenStore.setToken('session', 'session-token');
   await phone.tokenStore.setToken('recoveryCode', 'SECRET-CODE');

@@ -16,11 +16,17 @@ import {
   ren,
   renShelf,
 } from '../../fixtures/family';
-import { createPhone, launchApp, pressButton, pressControl, restartApp } from '../renderApp';
+import {
+  createPhone,
+  findAlert,
+  launchApp,
+  pressButton,
+  pressControl,
+  restartApp,
+} from '../renderApp';
 import {
   addDriveBackup,
   createConnectedPhone,
-  findAlert,
   findShelfCaption,
   launchOnBackupScreen,
   openBackupScreen,

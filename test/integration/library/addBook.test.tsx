@@ -1,11 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildReading } from '../../../dev/sampleData/recordBuilders';
+import { createErrorReply } from '../../../dev/standIns/httpAdapters';
 import { moonBook, oneChild, renShelf, twoChildren } from '../../fixtures/family';
 import { emitAppState } from '../emitAppState';
 import {
   createPhone,
   fillField,
+  findHeading,
   launchApp,
   openTab,
   pressButton,
@@ -27,8 +29,7 @@ function replyFromCatalog({ params }) {
   const books = [sampleBook, secondBook];
   if (params.q) return { status: 200, data: books.filter(({ title }) => title.includes(params.q)) };
   const book = books.find(({ isbn }) => isbn === params.isbn);
-  const error = { code: 'book_not_found', message: 'Not found.' };
-  return book ? { status: 200, data: book } : { status: 404, data: { error } };
+  return book ? { status: 200, data: book } : createErrorReply(404, 'book_not_found');
 }
 
 async function openAddBook(records = oneChild, cameraPermission = 'granted') {
@@ -38,10 +39,6 @@ async function openAddBook(records = oneChild, cameraPermission = 'granted') {
   await launchApp(phone);
   await pressButton('Add a book');
   return phone;
-}
-
-function findHeading(name) {
-  return screen.findByRole('heading', { name });
 }
 
 describe('scanning', () => {

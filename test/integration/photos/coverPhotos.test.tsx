@@ -7,12 +7,18 @@ import { listStoredPhotoIds } from '@/storage/photoFiles';
 
 import { buildBook } from '../../../dev/sampleData/recordBuilders';
 import { createFakePhotoServer } from '../../fakes/createFakePhotoServer';
-import { hanaShelf, moonBook, oneChild, renShelf, twoChildren } from '../../fixtures/family';
+import {
+  account,
+  hanaShelf,
+  moonBook,
+  oneChild,
+  renShelf,
+  twoChildren,
+} from '../../fixtures/family';
 import { foxPhoto, moonPhoto } from '../../fixtures/photos';
 import { createPhoneWithPhotos } from '../../unit/photos/launchPhotoApp';
 import { fillField, launchApp, pressButton, restartApp } from '../renderApp';
 
-const USER_ID = '11111111-1111-4111-8111-111111111111';
 const CATALOG_URI = 'https://oncemore.test/books/9782253002697/cover';
 const photoBook = {
   ...moonBook,
@@ -251,7 +257,6 @@ describe('a pick that fails', () => {
 });
 
 describe('while sharing', () => {
-  const account = { userId: USER_ID, displayName: 'Mom' };
   const summary = { shelfId: hanaShelf.id, role: 'owner', revision: 1, cursor: 'cursor-1' };
 
   /** The phone's records are in sync. `beforePhotoReply` can delay the photo routes. */
@@ -264,7 +269,7 @@ describe('while sharing', () => {
         book: markSynced(books),
       },
       photos,
-      { account, shelfConnections: { [hanaShelf.id]: { ...summary, accountId: USER_ID } } },
+      { account, shelfConnections: { [hanaShelf.id]: { ...summary, accountId: account.userId } } },
     );
     await phone.tokenStore.setToken('session', 'token-1');
     phone.http.setHandler(async (request) => {

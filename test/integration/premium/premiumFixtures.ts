@@ -5,6 +5,7 @@ import type { PaidTier } from '@/services/Billing';
 import { buildBook } from '../../../dev/sampleData/recordBuilders';
 import type { HttpReply } from '../../../dev/standIns/httpAdapters';
 import {
+  account,
   buildMemberDocuments,
   hana,
   hanaShelf,
@@ -14,7 +15,7 @@ import {
 } from '../../fixtures/family';
 import { createPhone, launchApp, openTab, pressButton } from '../renderApp';
 
-export const USER_ID = '11111111-1111-4111-8111-111111111111';
+export const USER_ID = account.userId;
 
 export const noPass: Entitlement = {
   userId: USER_ID,
@@ -41,7 +42,7 @@ export const expiredPass: Entitlement = {
   source: 'apple',
 };
 
-export const badgerBook = buildBook({ shelfId: hanaShelf.id, title: 'Badger', list: 'want' });
+const badgerBook = buildBook({ shelfId: hanaShelf.id, title: 'Badger', list: 'want' });
 
 export const mayReport: MonthlyReport = {
   id: 'report-may',
@@ -97,7 +98,6 @@ export async function createPremiumPhone({
   books = [moonBook, badgerBook],
   ...serverState
 }: Partial<ServerState> & { isSignedIn?: boolean; books?: (typeof moonBook)[] } = {}) {
-  const account = { userId: USER_ID, displayName: 'Mom' };
   const documents = isSignedIn
     ? { account, excludedShelfIds: [renShelf.id], ...buildMemberDocuments('owner') }
     : {};

@@ -122,7 +122,3 @@ export async function openSharing() {
 export function setOnline(phone, isOnline: boolean) {
   return act(async () => phone.network.setOnline(isOnline));
 }
-
-export function findHeading(name: string | RegExp) {
-  return screen.findByRole('heading', { name });
-}

@@ -9,14 +9,15 @@ import {
   buildShelf,
 } from '../../../dev/sampleData/recordBuilders';
 import { buildMemberDocuments, hanaShelf, moonBook, ren, renShelf } from '../../fixtures/family';
-import { fillField, launchApp, pressButton, pressControl, restartApp } from '../renderApp';
 import {
-  createFamily,
-  createRefusal,
+  fillField,
   findHeading,
-  openSharing,
-  sharedRecords,
-} from './createFamily';
+  launchApp,
+  pressButton,
+  pressControl,
+  restartApp,
+} from '../renderApp';
+import { createFamily, createRefusal, openSharing, sharedRecords } from './createFamily';
 
 let family: ReturnType<typeof createFamily>;
 
@@ -117,8 +118,8 @@ describe('accepting an invite', () => {
   });
 
   test('selects the shared child on a phone that has its own', async () => {
-    const elder = { ...ren, createdAt: '2025-01-01T12:00:00.000Z' };
-    await launchApp(family.createConnectedPhone({ child: [elder], shelf: [renShelf] }));
+    const earlierChild = { ...ren, createdAt: '2025-01-01T12:00:00.000Z' };
+    await launchApp(family.createConnectedPhone({ child: [earlierChild], shelf: [renShelf] }));
     await openSharing();
     await submitInviteCode(family.addInvite());
     await pressButton('I’ve saved it');

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { hanaShelf } from '../../fixtures/family';
-import { openTab, pressButton } from '../renderApp';
-import { createFamily, createRefusal, findHeading, openSharing, setOnline } from './createFamily';
+import { findHeading, openTab, pressButton } from '../renderApp';
+import { createFamily, createRefusal, openSharing, setOnline } from './createFamily';
 
 let family: ReturnType<typeof createFamily>;
 

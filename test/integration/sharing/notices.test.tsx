@@ -3,15 +3,8 @@ import { RefreshControl } from 'react-native';
 
 import { buildReading } from '../../../dev/sampleData/recordBuilders';
 import { buildMemberDocuments, hanaShelf, moonBook } from '../../fixtures/family';
-import { launchApp, pressButton, restartApp } from '../renderApp';
-import {
-  createFamily,
-  createRefusal,
-  findHeading,
-  openSharing,
-  setOnline,
-  sharedRecords,
-} from './createFamily';
+import { findAlert, findHeading, launchApp, pressButton, restartApp } from '../renderApp';
+import { createFamily, createRefusal, openSharing, setOnline, sharedRecords } from './createFamily';
 
 let family: ReturnType<typeof createFamily>;
 
@@ -27,10 +20,6 @@ async function logOfflineWhile(changeServer: () => void) {
   changeServer();
   await setOnline(phone, true);
   return phone;
-}
-
-function findAlert(name: RegExp) {
-  return screen.findByRole('alert', { name });
 }
 
 function findMoonBook(count: string) {

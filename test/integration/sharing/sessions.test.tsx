@@ -4,8 +4,8 @@ import { formatCode } from '@/domain/codes';
 
 import { buildChild, buildShelf } from '../../../dev/sampleData/recordBuilders';
 import { hanaShelf, ren, renShelf } from '../../fixtures/family';
-import { fillField, launchApp, pressButton, pressControl } from '../renderApp';
-import { createFamily, findHeading, openSharing, setOnline } from './createFamily';
+import { fillField, findHeading, launchApp, pressButton, pressControl } from '../renderApp';
+import { createFamily, openSharing, setOnline } from './createFamily';
 
 const mio = buildChild({ name: 'Mio' });
 const mioShelf = buildShelf({ childId: mio.id });

@@ -59,18 +59,18 @@ export class Simulation {
     const bulkStep = this.seed % BULK_SEED_INTERVAL === 0 ? this.random.getInteger(STEP_COUNT) : -1;
     for (let step = 0; step < STEP_COUNT; step++) {
       const phone = this.random.pickItem(this.phones);
-      await (step === bulkStep ? this.act(phone, logManyReadings) : this.runStep(phone));
+      await (step === bulkStep ? this.runUserAction(phone, logManyReadings) : this.runStep(phone));
     }
-    await this.settle();
+    await this.convergePhones();
   }
 
   private async createFamily(): Promise<void> {
     const [owner, ...partners] = this.phones;
-    await this.act(owner, (context) =>
+    await this.runUserAction(owner, (context) =>
       addChild(context, { name: 'Hana', birthday: null, accentColor: 'violet', timeZone: 'UTC' }),
     );
     [this.shelfId] = owner.listShelfIds();
-    await this.act(owner, addRandomBook);
+    await this.runUserAction(owner, addRandomBook);
     await owner.turnOnSharing();
     for (const partner of partners) await owner.invite(partner, this.shelfId, 'partner');
   }
@@ -81,8 +81,8 @@ export class Simulation {
     const elapsedMs = random.pickItem([0, 0, 1, 1_000, 60_000]);
     this.phones.forEach((other) => other.advanceClock(elapsedMs));
     await pickWeighted<() => unknown>(random, [
-      [22, () => this.act(phone, pickUserAction(random))],
-      [12, () => this.sync(phone)],
+      [22, () => this.runUserAction(phone, pickUserAction(random))],
+      [12, () => this.syncPhone(phone)],
       [3, () => phone.services.network.setOnline(random.getFraction() < 0.6)],
       [2, () => phone.restart()],
       [2, () => phone.advanceClock(random.pickItem(CLOCK_OFFSETS_MS))],
@@ -91,7 +91,7 @@ export class Simulation {
     ])();
   }
 
-  private async act(phone: TestPhone, action: UserAction): Promise<void> {
+  private async runUserAction(phone: TestPhone, action: UserAction): Promise<void> {
     const { shelfId, random, model } = this;
     if (!canEditShelf(phone.snapshot, shelfId)) return;
     const { library } = phone;
@@ -106,7 +106,7 @@ export class Simulation {
     model.recordBookDeletion(heldEntries.map(({ id }) => id));
   }
 
-  private async sync(phone: TestPhone): Promise<void> {
+  private async syncPhone(phone: TestPhone): Promise<void> {
     if (this.syncingPhones.has(phone)) return;
     this.syncingPhones.add(phone);
     const result = await phone.sync.syncNow();
@@ -147,13 +147,13 @@ export class Simulation {
       [2, loseResponse],
       [1, replyWithError(503, 'injected')],
       [1, (request, forward) => forward(request).then(() => forward(request))],
-      [4, runInFlight(() => this.act(phone, pickUserAction(random)))],
+      [4, runInFlight(() => this.runUserAction(phone, pickUserAction(random)))],
       [1, runInFlight(() => this.changeRole())],
       [
         2,
         runInFlight(async () => {
-          await this.act(otherPhone, pickUserAction(random));
-          await this.sync(otherPhone);
+          await this.runUserAction(otherPhone, pickUserAction(random));
+          await this.syncPhone(otherPhone);
         }),
       ],
       [
@@ -173,7 +173,7 @@ export class Simulation {
   ): Promise<AxiosResponse> {
     const send = this.observeDeliveries(phone, forward);
     if (request.url !== '/sync' && request.url !== '/shelves') return send(request);
-    const noteRole = (body: unknown) => {
+    const recordRole = (body: unknown) => {
       if (!/"role":"supporter"|"code":"read_only"/.test(String(body))) return;
       this.model.recordReadOnlyResponse(this.phones.indexOf(phone));
     };
@@ -181,15 +181,15 @@ export class Simulation {
       const response = await (this.isNetworkReliable
         ? send(request)
         : this.pickInterceptor(phone)(request, send));
-      noteRole(response.data);
+      recordRole(response.data);
       return response;
     } catch (error) {
-      if (isAxiosError(error)) noteRole(error.response?.data);
+      if (isAxiosError(error)) recordRole(error.response?.data);
       throw error;
     }
   }
 
-  private async settle(): Promise<void> {
+  private async convergePhones(): Promise<void> {
     this.isNetworkReliable = true;
     for (const sendDelayedRequest of this.delayedRequests) await sendDelayedRequest();
     this.phones.forEach((phone) => phone.services.network.setOnline(true));

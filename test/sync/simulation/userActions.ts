@@ -24,11 +24,11 @@ export type UserAction = (context: CommandContext, input: ActionInput) => Record
 
 function createActionOn<Item extends { id: string }>(
   listItems: (context: CommandContext, input: ActionInput) => readonly Item[],
-  act: (context: CommandContext, id: string, input: ActionInput) => RecordChange[],
+  runCommand: (context: CommandContext, id: string, input: ActionInput) => RecordChange[],
 ): UserAction {
   return (context, input) => {
     const ids = listItems(context, input).map(({ id }) => id);
-    return ids.length === 0 ? [] : act(context, input.random.pickItem(ids.sort()), input);
+    return ids.length === 0 ? [] : runCommand(context, input.random.pickItem(ids.sort()), input);
   };
 }
 

@@ -1,4 +1,8 @@
-import { createReplyAdapter, rejectAsOffline } from '../../../dev/standIns/httpAdapters';
+import {
+  createErrorReply,
+  createReplyAdapter,
+  rejectAsOffline,
+} from '../../../dev/standIns/httpAdapters';
 import type { Interceptor } from './TestPhone';
 
 /** The server handles the request, and the phone sees a network failure. */
@@ -14,5 +18,5 @@ export function runInFlight(action: () => Promise<unknown>): Interceptor {
 
 /** Answers with this API's error body. The server never sees the request. */
 export function replyWithError(status: number, code: string): Interceptor {
-  return createReplyAdapter(() => ({ status, data: { error: { code, message: code } } }));
+  return createReplyAdapter(() => createErrorReply(status, code));
 }

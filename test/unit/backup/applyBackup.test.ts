@@ -11,6 +11,7 @@ import { EMPTY_SNAPSHOT, readDocument, type Snapshot } from '@/storage/snapshot'
 import { buildReading, buildSnapshot } from '../../../dev/sampleData/recordBuilders';
 import { buildBackupText } from '../../fixtures/backups';
 import {
+  account,
   hana,
   hanaShelf,
   moonBook,
@@ -20,7 +21,6 @@ import {
   twoChildren,
 } from '../../fixtures/family';
 
-const ACCOUNT_ID = '11111111-1111-4111-8111-111111111111';
 const LATER_INSTANT = '2026-06-15T12:00:00.000Z';
 
 const backedUpReading = buildReading({ bookId: moonBook.id });
@@ -30,8 +30,8 @@ const backup = readBackup(buildBackupText(backedUpRecords));
 
 function buildSharingDocuments(role: Role, shelfId = hanaShelf.id) {
   return {
-    account: { userId: ACCOUNT_ID, displayName: 'Mom' },
-    shelfConnections: { [shelfId]: { accountId: ACCOUNT_ID, role, cursor: 'cursor-1' } },
+    account,
+    shelfConnections: { [shelfId]: { accountId: account.userId, role, cursor: 'cursor-1' } },
   };
 }
 

@@ -5,12 +5,12 @@ import { findPhotoLimitNotice } from '@/sync/photos/photoDocuments';
 import { createPhotoSync } from '@/sync/photos/photoSync';
 
 import { buildBook } from '../../../dev/sampleData/recordBuilders';
-import { createErrorReply, createFakePhotoServer } from '../../fakes/createFakePhotoServer';
-import { hanaShelf, renShelf, twoChildren } from '../../fixtures/family';
+import { createErrorReply } from '../../../dev/standIns/httpAdapters';
+import { createFakePhotoServer } from '../../fakes/createFakePhotoServer';
+import { account, hanaShelf, renShelf, twoChildren } from '../../fixtures/family';
 import { buildPhoto, foxPhoto, moonPhoto } from '../../fixtures/photos';
 import { createPhoneWithPhotos, launchPhotoApp } from './launchPhotoApp';
 
-const USER_ID = '11111111-1111-4111-8111-111111111111';
 const POLL_INTERVAL_MS = 15_000;
 const HOUR_MS = 3_600_000;
 
@@ -30,9 +30,9 @@ async function createPhone({
   shelves = [hanaShelf, renShelf],
   overrideReply = (_request) => undefined,
 } = {}) {
-  const connection = { accountId: USER_ID, role, cursor: 'cursor-1' };
+  const connection = { accountId: account.userId, role, cursor: 'cursor-1' };
   const services = await createPhoneWithPhotos({ ...twoChildren, book: books }, photos, {
-    account: { userId: USER_ID, displayName: 'Mom' },
+    account,
     shelfConnections: Object.fromEntries(shelves.map(({ id }) => [id, connection])),
   });
   const server = createFakePhotoServer();

@@ -124,9 +124,9 @@ describe('two goals on one shelf', () => {
   });
 
   test('equal creation times give the same result in either storage order', () => {
-    const twin = { ...laterGoal, createdAt: earlierGoal.createdAt };
-    expect(getStatuses({ goal: [earlierGoal, twin] })).toEqual(
-      getStatuses({ goal: [twin, earlierGoal] }),
+    const simultaneousGoal = { ...laterGoal, createdAt: earlierGoal.createdAt };
+    expect(getStatuses({ goal: [earlierGoal, simultaneousGoal] })).toEqual(
+      getStatuses({ goal: [simultaneousGoal, earlierGoal] }),
     );
   });
 

@@ -1,14 +1,13 @@
 import { compareText } from './compareText';
+import { groupBy } from './groupBy';
 import type { Library } from './library/library';
 import { memoizeByReference } from './memoizeByReference';
 import type { Book, SortMode } from './records';
 import { normalizeSearchText } from './searchText';
-import { getBookTotal, getLastReadAtByBookId } from './totals';
+import { getBookTotal, getLastReadAt } from './totals';
 
 const LEADING_ARTICLE = /^\s*(?:the|an?)\s+(?=\S)/i;
 const PADDED_NUMBER_LENGTH = 16;
-/** Makes a negative `manualOrder` positive, so that its digits sort by value. */
-const MANUAL_ORDER_OFFSET = 2 ** 52;
 /** Sorts before every character of a key. */
 const KEY_SEPARATOR = '\t';
 
@@ -24,41 +23,50 @@ export function compareTitles(first: string, second: string): number {
   return compareText(createTitleSortKey(first), createTitleSortKey(second));
 }
 
-/** Keys order by `compareText` as titles order by `compareTitles`. */
-export const getTitleSortKey = memoizeByReference((book: Book) => createTitleSortKey(book.title));
+const getTitleSortKey = memoizeByReference((book: Book) => createTitleSortKey(book.title));
 
-function formatNumberKey(value: number): string {
-  return String(value).padStart(PADDED_NUMBER_LENGTH, '0');
-}
+// Strings and typed arrays sort in the engine, without a JavaScript call per comparison.
 
-/**
- * Sorts by ascending key, then by id. Sorting the keys as plain strings runs in the engine, without
- * a JavaScript call per comparison.
- */
-function sortByKey(books: readonly Book[], selectKey: (book: Book) => string): Book[] {
+/** Ascending, then by id. */
+function sortByText(books: readonly Book[], selectText: (book: Book) => string): Book[] {
   return books
-    .map((book, index) => [selectKey(book), book.id, index].join(KEY_SEPARATOR))
+    .map((book, index) => [selectText(book), book.id, index].join(KEY_SEPARATOR))
     .sort()
     .map((key) => books[Number(key.slice(key.lastIndexOf(KEY_SEPARATOR) + 1))] as Book);
+}
+
+/** Ascending, then by `selectTieText`, then by id. */
+function sortByNumber(
+  books: readonly Book[],
+  selectNumber: (book: Book) => number,
+  selectTieText: (book: Book) => string = () => '',
+): Book[] {
+  const groups = groupBy(books, selectNumber);
+  const keys = Array.from(new Float64Array(groups.keys()).sort());
+  return keys.flatMap((key) => {
+    const group = groups.get(key) ?? [];
+    return group.length > 1 ? sortByText(group, selectTieText) : group;
+  });
 }
 
 /** Counts and last read dates come from `library`. Of two equal counts the newer book is first. */
 export function sortBooks(books: readonly Book[], sortMode: SortMode, library: Library): Book[] {
   switch (sortMode) {
     case 'custom':
-      return sortByKey(books, (book) => formatNumberKey(book.manualOrder + MANUAL_ORDER_OFFSET));
+      return sortByNumber(books, (book) => book.manualOrder);
     case 'title':
-      return sortByKey(books, getTitleSortKey);
+      return sortByText(books, getTitleSortKey);
     case 'added':
-      return sortByKey(books, (book) => book.addedAt).reverse();
-    case 'lastRead': {
-      const lastReadTimes = getLastReadAtByBookId(library);
-      return sortByKey(books, (book) => lastReadTimes.get(book.id) ?? book.addedAt).reverse();
-    }
+      return sortByNumber(books, (book) => Date.parse(book.addedAt)).reverse();
+    case 'lastRead':
+      return sortByNumber(books, (book) =>
+        Date.parse(getLastReadAt(library, book.id) ?? book.addedAt),
+      ).reverse();
     case 'count':
-      return sortByKey(
+      return sortByNumber(
         books,
-        (book) => formatNumberKey(getBookTotal(library, book.id)) + book.addedAt,
+        (book) => getBookTotal(library, book.id),
+        (book) => book.addedAt,
       ).reverse();
   }
 }

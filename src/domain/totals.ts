@@ -23,21 +23,7 @@ export function getShelfTotal(library: Library, shelfId: string): number {
 }
 
 export function getLastReadAt(library: Library, bookId: string): Instant | null {
-  return listReadings(library, bookId).reduce<Instant | null>(
-    (latest, { readAt }) => (latest === null || readAt > latest ? readAt : latest),
-    null,
-  );
-}
-
-/** `getLastReadAt` of every book that has a reading. One table scan is faster than a call for each. */
-export function getLastReadAtByBookId(library: Library): Map<string, Instant> {
-  const times = new Map<string, Instant>();
-  library.tables.reading.forEach((bucket) => {
-    bucket.forEach(({ bookId, readAt, deleted }) => {
-      if (!deleted && readAt > (times.get(bookId) ?? '')) times.set(bookId, readAt);
-    });
-  });
-  return times;
+  return listReadings(library, bookId)[0]?.readAt ?? null;
 }
 
 export function getFirstReadAt(readings: readonly Reading[]): Instant | null {

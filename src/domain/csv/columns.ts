@@ -114,7 +114,7 @@ export interface ColumnLayout {
 }
 
 /** Ignores case, spaces, punctuation and a remark in parentheses, as in "Mood (1-5)". */
-export function getHeaderKey(header: string): string {
+function getHeaderKey(header: string): string {
   return normalizeSearchText(header.replace(/\(.{0,40}\)/, '')).replaceAll(' ', '');
 }
 

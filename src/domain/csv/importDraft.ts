@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import { MAX_TAG_COUNT } from '../limits';
 import type { BookList } from '../records';
 import { normalizeTags } from '../tags';
@@ -57,14 +58,7 @@ function groupRows(keyedRows: readonly KeyedRow[]): Map<string, KeyedRow[]> {
       groupKeys.forEach((key) => primaryKeys.set(key, primaryKeys.get(key) ?? primaryKey));
     }
   }
-  const groups = new Map<string, KeyedRow[]>();
-  for (const keyedRow of keyedRows) {
-    const primaryKey = primaryKeys.get(keyedRow.groupKeys[0]) ?? keyedRow.groupKeys[0];
-    const group = groups.get(primaryKey);
-    if (group) group.push(keyedRow);
-    else groups.set(primaryKey, [keyedRow]);
-  }
-  return groups;
+  return groupBy(keyedRows, ({ groupKeys }) => primaryKeys.get(groupKeys[0]) ?? groupKeys[0]);
 }
 
 function mergeDetails(rows: readonly ImportRow[]): BookDetails | null {

@@ -3,6 +3,7 @@ import { countVisibleRecords } from '../commands/applyChanges';
 import { requireChildShelf } from '../commands/command';
 import { isDiscardedRecord } from '../discardedRecords';
 import { formatNumber } from '../formatCount';
+import { groupBy } from '../groupBy';
 import type { Library } from '../library/library';
 import { listShelfRecords } from '../library/shelfRecords';
 import { MAX_BOOK_COUNT, MAX_READING_COUNT } from '../limits';
@@ -10,7 +11,7 @@ import type { Child } from '../records';
 import type { DraftItem, DraftRow, ImportDraft } from './importDraft';
 import { type ImportRow, type ImportTime, isReadingAppFormat, type RowIssue } from './importFile';
 import { type BookMatch, matchBooks } from './matchBooks';
-import { type Entry, matchEntries } from './matchEntries';
+import { matchEntries } from './matchEntries';
 
 /** What the import adds for one book, or for the whole shelf. */
 export interface PlannedItem extends BookMatch {
@@ -43,17 +44,6 @@ function compareLineNumbers(first: RowIssue, second: RowIssue): number {
   return first.lineNumber - second.lineNumber;
 }
 
-/** Groups by book id, or by shelf id for the counts of the whole shelf. */
-function groupEntries(entries: readonly Entry[], shelfId: string): Map<string, Entry[]> {
-  const groups = new Map<string, Entry[]>();
-  for (const entry of entries) {
-    const group = groups.get(entry.bookId ?? shelfId);
-    if (group) group.push(entry);
-    else groups.set(entry.bookId ?? shelfId, [entry]);
-  }
-  return groups;
-}
-
 /** Returns a function that gives the reason why a time is refused, or null. */
 function createTimeCheck(
   child: Child,
@@ -79,7 +69,7 @@ export function planImport(library: Library, draft: ImportDraft, now: Date): Imp
     (entry) => !isDiscardedRecord(entry),
   );
   const entryIds = new Set(entries.map(({ id }) => id));
-  const entriesByParentId = groupEntries(entries, shelfId);
+  const entriesByParentId = groupBy(entries, ({ bookId }) => bookId ?? shelfId);
   const getBookMatch = matchBooks(items, records.book);
   const phoneCounts = countVisibleRecords(library);
   const plan: ImportPlan = {

@@ -1,5 +1,5 @@
-import type { Book, ExternalCount, Reading, RecordType } from '../records';
-import { buildIndex, type RecordIndex, updateIndex } from './recordIndex';
+import type { RecordType } from '../records';
+import { buildIndex, type IndexDefinition, type RecordIndex, updateIndex } from './recordIndex';
 import {
   getIdPrefix,
   type LocalRecord,
@@ -14,7 +14,7 @@ export interface Library {
   readonly tables: RecordTables;
   /** Includes deleted books. */
   readonly booksByShelfId: RecordIndex<LocalRecord<'book'>>;
-  /** Excludes deleted readings. */
+  /** Excludes deleted readings. Each group starts with its latest reading. */
   readonly readingsByBookId: RecordIndex<LocalRecord<'reading'>>;
   /** Keyed by `bookId`, or by `shelfId` for an entry with no book. Excludes deleted entries. */
   readonly externalCountsByParentId: RecordIndex<LocalRecord<'externalCount'>>;
@@ -23,24 +23,23 @@ export interface Library {
 export type LocalRecordLists = { [Type in RecordType]?: readonly LocalRecord<Type>[] };
 export type RecordIdLists = { [Type in RecordType]?: readonly string[] };
 
-function selectBookKey(book: Book): string {
-  return book.shelfId;
-}
+const BOOK_INDEX: IndexDefinition<LocalRecord<'book'>> = { selectKey: (book) => book.shelfId };
 
-function selectReadingKey(reading: Reading): string | null {
-  return reading.deleted ? null : reading.bookId;
-}
+const READING_INDEX: IndexDefinition<LocalRecord<'reading'>> = {
+  selectKey: (reading) => (reading.deleted ? null : reading.bookId),
+  isLater: (reading, other) => reading.readAt > other.readAt,
+};
 
-function selectExternalCountKey(entry: ExternalCount): string | null {
-  return entry.deleted ? null : (entry.bookId ?? entry.shelfId);
-}
+const EXTERNAL_COUNT_INDEX: IndexDefinition<LocalRecord<'externalCount'>> = {
+  selectKey: (entry) => (entry.deleted ? null : (entry.bookId ?? entry.shelfId)),
+};
 
 export function createLibrary(tables: RecordTables): Library {
   return {
     tables,
-    booksByShelfId: buildIndex(tables.book, selectBookKey),
-    readingsByBookId: buildIndex(tables.reading, selectReadingKey),
-    externalCountsByParentId: buildIndex(tables.externalCount, selectExternalCountKey),
+    booksByShelfId: buildIndex(tables.book, BOOK_INDEX),
+    readingsByBookId: buildIndex(tables.reading, READING_INDEX),
+    externalCountsByParentId: buildIndex(tables.externalCount, EXTERNAL_COUNT_INDEX),
   };
 }
 
@@ -81,12 +80,12 @@ export function updateLibrary(
       reading: readings.table,
       externalCount: externalCounts.table,
     },
-    booksByShelfId: updateIndex(library.booksByShelfId, books, selectBookKey),
-    readingsByBookId: updateIndex(library.readingsByBookId, readings, selectReadingKey),
+    booksByShelfId: updateIndex(library.booksByShelfId, books, BOOK_INDEX),
+    readingsByBookId: updateIndex(library.readingsByBookId, readings, READING_INDEX),
     externalCountsByParentId: updateIndex(
       library.externalCountsByParentId,
       externalCounts,
-      selectExternalCountKey,
+      EXTERNAL_COUNT_INDEX,
     ),
   };
 }

@@ -2,6 +2,7 @@ import { compareText } from '../compareText';
 import { memoizeByReference } from '../memoizeByReference';
 import type { Book, BookList, Child, ExternalCount, Reading, Shelf } from '../records';
 import { findRecord, type Library } from './library';
+import { findFinalBookId } from './mergeChain';
 import type { RecordTables } from './recordTable';
 
 // These queries leave out deleted records. Each returns the same array until its records change,
@@ -55,16 +56,12 @@ export function listBooks(library: Library, shelfId: string, list?: BookList): r
 
 /** Follows `mergedIntoBookId`, so the id of a merged book finds the book that replaced it. */
 export function findLiveBook(library: Library, bookId: string): Book | undefined {
-  const visitedIds = new Set<string>();
-  let book = findRecord(library, 'book', bookId);
-  while (book?.mergedIntoBookId && !visitedIds.has(book.id)) {
-    visitedIds.add(book.id);
-    book = findRecord(library, 'book', book.mergedIntoBookId);
-  }
+  const findBook = (id: string): Book | undefined => findRecord(library, 'book', id);
+  const book = findBook(findFinalBookId(bookId, findBook));
   return book?.deleted ? undefined : book;
 }
 
-/** Lists a book's readings in no defined order. */
+/** Lists a book's latest reading, and then its others in no defined order. */
 export function listReadings(library: Library, bookId: string): readonly Reading[] {
   return library.readingsByBookId.get(bookId) ?? NO_RECORDS;
 }

@@ -1,5 +1,7 @@
 import { compareTitles } from '@/domain';
 import { sortBooks } from '@/domain/bookSort';
+import { EMPTY_LIBRARY } from '@/domain/library/library';
+import { SORT_MODES } from '@/domain/records';
 
 import {
   buildBook,
@@ -60,4 +62,13 @@ test('a title comes before a longer title that starts with it', () => {
     'Frog',
     'Frog and Toad',
   ]);
+});
+
+test('of two equal counts the newer book is first', () => {
+  expect(sortBooks([bear, cat, apple], 'count', EMPTY_LIBRARY)).toEqual([cat, bear, apple]);
+});
+
+test.each(SORT_MODES)('the %s order of tied books does not depend on their input order', (mode) => {
+  const books = ['b', 'c', 'a'].map((id) => ({ ...apple, id }));
+  expect(sortBooks([...books].reverse(), mode, library)).toEqual(sortBooks(books, mode, library));
 });

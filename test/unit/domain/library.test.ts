@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { createLibrary, EMPTY_LIBRARY, updateLibrary } from '@/domain/library/library';
+import { createLibrary, EMPTY_LIBRARY, listRecords, updateLibrary } from '@/domain/library/library';
 import { findLiveBook, listBooks } from '@/domain/library/queries';
-import { getShelfTotal } from '@/domain/totals';
+import { getLastReadAt, getShelfTotal } from '@/domain/totals';
 
 import {
   buildBook,
@@ -18,25 +18,45 @@ function describeIndex(index) {
   return [...index].flatMap(([key, group]) => group.map(({ id }) => `${key}:${id}`)).sort();
 }
 
-test('an index that is updated step by step equals one built from the final tables', () => {
-  const idArbitrary = fc.constantFrom('aa1', 'aa2', 'ab1', 'ff1', 'ff2');
-  const readingArbitrary = fc
-    .record({ id: idArbitrary, bookId: fc.constantFrom('x', 'y'), deleted: fc.boolean() })
-    .map(buildReading);
-  const stepArbitrary = fc.tuple(fc.array(readingArbitrary), fc.array(idArbitrary));
+const idArbitrary = fc.constantFrom('aa1', 'aa2', 'ab1', 'ff1', 'ff2');
+const readingArbitrary = fc
+  .record({
+    id: idArbitrary,
+    bookId: fc.constantFrom('x', 'y'),
+    readAt: fc.nat().map((time) => new Date(time).toISOString()),
+    deleted: fc.boolean(),
+  })
+  .map(buildReading);
+const updatedLibraryArbitrary = fc
+  .array(fc.tuple(fc.array(readingArbitrary), fc.array(idArbitrary)))
+  .map((steps) =>
+    steps.reduce(
+      (previous, [reading, erasedIds]) =>
+        updateLibrary(previous, { reading }, { reading: erasedIds }),
+      EMPTY_LIBRARY,
+    ),
+  );
 
+test('an index that is updated step by step equals one built from the final tables', () => {
   fc.assert(
-    fc.property(fc.array(stepArbitrary), (steps) => {
-      const library = steps.reduce(
-        (previous, [reading, erasedIds]) =>
-          updateLibrary(previous, { reading }, { reading: erasedIds }),
-        EMPTY_LIBRARY,
-      );
+    fc.property(updatedLibraryArbitrary, (library) => {
       expect(describeIndex(library.readingsByBookId)).toEqual(
         describeIndex(createLibrary(library.tables).readingsByBookId),
       );
     }),
     { seed: 1 },
+  );
+});
+
+test('the last read time is that of the latest live reading after any updates', () => {
+  fc.assert(
+    fc.property(updatedLibraryArbitrary, (library) => {
+      const liveTimes = listRecords(library, 'reading')
+        .filter(({ bookId, deleted }) => bookId === 'x' && !deleted)
+        .map(({ readAt }) => readAt);
+      expect(getLastReadAt(library, 'x')).toBe(liveTimes.sort().at(-1) ?? null);
+    }),
+    { seed: 1, numRuns: 500 },
   );
 });
 

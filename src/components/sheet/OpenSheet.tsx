@@ -3,7 +3,11 @@ import {
   type BottomSheetBackdropProps,
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
-import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
 import {
   type PropsWithChildren,
   type ReactElement,
@@ -50,6 +54,7 @@ export function OpenSheet({ onClose, isDirty = false, ...content }: OpenSheetPro
   const styles = useStyles();
   const theme = useTheme();
   const navigation = useContext(NavigationContext);
+  const rootNavigation = useContext(NavigationContainerRefContext);
   const route = useContext(NavigationRouteContext);
   const registerSheet = useContext(RegisterSheetContext);
   const topInset = useSafeAreaInsets().top + spacing.sm;
@@ -105,9 +110,16 @@ export function OpenSheet({ onClose, isDirty = false, ...content }: OpenSheetPro
     return () => subscription.remove();
   }, []);
 
-  // A deep link can push a screen while the sheet is open.
-  const handleScreenBlur = useEffectEvent(requestClose);
-  useEffect(() => navigation?.addListener('blur', () => handleScreenBlur()), [navigation]);
+  // A deep link can push a screen while the sheet is open. A dirty sheet stays above that screen
+  // without asking, because iOS cannot present the dialog while the sheet's date picker is open.
+  const handleNavigation = useEffectEvent(() => {
+    if (!isDirty) onClose();
+  });
+  useEffect(() => {
+    if (navigation) return navigation.addListener('blur', () => handleNavigation());
+    // A sheet that is hosted above the navigator receives no `blur` event.
+    return rootNavigation?.addListener('state', () => handleNavigation());
+  }, [navigation, rootNavigation]);
 
   const renderLayer = useCallback(
     ({ children }: PropsWithChildren) => <SheetLayer sheetId={sheetId}>{children}</SheetLayer>,

@@ -13,6 +13,7 @@ import type { Action } from './action';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { LineMarker } from './LineMarker';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -45,7 +46,9 @@ export function Banner({
   useAnnouncement(isDanger ? message : undefined);
   return (
     <View style={[styles.banner, styles[tone], style]}>
-      <Icon icon={icon} tone={tone === 'info' ? 'accent' : tone} />
+      <LineMarker textVariant="rowTitle">
+        <Icon icon={icon} tone={tone === 'info' ? 'accent' : tone} />
+      </LineMarker>
       <View style={styles.content}>
         <View accessible role={tone === 'info' ? undefined : 'alert'} style={styles.text}>
           {title ? <Text variant="rowTitle">{title}</Text> : null}

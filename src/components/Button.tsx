@@ -19,6 +19,9 @@ const VARIANT_TONES = {
   dangerPlain: 'danger',
 } as const satisfies Record<string, Tone>;
 
+/** Keeps a label smaller than the heading above it, and most labels on one line. */
+const MAX_LABEL_FONT_SCALE = 1.65;
+
 interface ButtonProps extends Action {
   variant?: keyof typeof VARIANT_TONES;
   size?: 'regular' | 'small';
@@ -57,6 +60,7 @@ export function Button({
         variant={isSmall ? 'label' : 'barTitle'}
         tone={tone}
         align="center"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
       >
         {label}
@@ -73,6 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => {
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.sm,
+      maxWidth: '100%',
       paddingVertical: spacing.sm,
     },
     regular: {

@@ -7,7 +7,11 @@ import type { Action } from './action';
 import { Button } from './Button';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
 import { useIsShortWindow } from './useIsShortWindow';
+
+const MAX_TEXT_WIDTH = 300;
+const MAX_ACTIONS_WIDTH = 270;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -25,10 +29,13 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactElement {
   const isShortWindow = useIsShortWindow();
+  const fontScale = useFontScale();
+  const textWidthStyle = { maxWidth: MAX_TEXT_WIDTH * fontScale };
+  const actionsWidthStyle = { maxWidth: MAX_ACTIONS_WIDTH * fontScale };
   return (
     <View style={[styles.container, isShortWindow && styles.shortContainer]}>
       <Illustration name={illustration} />
-      <View style={styles.text}>
+      <View style={[styles.text, textWidthStyle]}>
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
@@ -39,7 +46,7 @@ export function EmptyState({
         ) : null}
       </View>
       {(action || secondaryAction) && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, actionsWidthStyle]}>
           {action && <Button {...action} />}
           {secondaryAction && <Button {...secondaryAction} variant="tinted" />}
         </View>
@@ -57,6 +64,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   shortContainer: { gap: spacing.md, paddingVertical: 0 },
-  text: { width: '100%', maxWidth: 300, gap: spacing.sm },
-  actions: { width: '100%', maxWidth: 270, gap: 10 },
+  text: { width: '100%', gap: spacing.sm },
+  actions: { width: '100%', gap: 10 },
 });

@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { rowStyles } from './rowStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useFontScale } from './useFontScale';
 import { useRowInset } from './useRowInset';
 
 interface ListRowProps {
@@ -20,6 +21,7 @@ interface ListRowProps {
   onPress?: () => void;
   onLongPress?: () => void;
   accessibilityLabel?: string;
+  /** At the default text size. Larger text gets more lines. */
   titleLineCount?: number;
   titleVariant?: 'rowTitle' | 'body';
   hasChevron?: boolean;
@@ -39,12 +41,13 @@ export function ListRow({
   hasChevron = false,
 }: ListRowProps): ReactElement {
   const rowInset = useRowInset();
+  const scaledLineCount = Math.ceil(titleLineCount * useFontScale());
   const contentStyle = [rowStyles.row, styles.content];
   const content = (
     <>
       {leading}
       <View style={rowStyles.text}>
-        <Text variant={titleVariant} numberOfLines={titleLineCount}>
+        <Text variant={titleVariant} numberOfLines={scaledLineCount}>
           {title}
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}

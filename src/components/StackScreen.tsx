@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import {
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { type RefreshControlProps, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/tokens';
 
+import { Footer } from './Footer';
 import { NavigationBar, type NavigationBarProps } from './NavigationBar';
 import { useToastPlacement } from './toast/useToastPlacement';
 import { useBottomPadding } from './useBottomPadding';
@@ -16,6 +24,8 @@ interface StackScreenProps extends NavigationBarProps {
   /** `list` leaves scrolling and padding to the children. */
   body?: 'scroll' | 'list';
   refreshControl?: ReactElement<RefreshControlProps>;
+  /** A new value scrolls the body to its top, where the outcome of a footer's action appears. */
+  scrollResetKey?: string | boolean | null;
   children: ReactNode;
 }
 
@@ -26,6 +36,7 @@ export function StackScreen({
   footer,
   body = 'scroll',
   refreshControl,
+  scrollResetKey,
   children,
 }: StackScreenProps): ReactElement {
   const styles = useStyles();
@@ -38,6 +49,15 @@ export function StackScreen({
   const keyboardOverlap = bottomPadding - spacing.md;
   useToastPlacement('bottom', Math.max(footerHeight, bottomPadding));
 
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - spacing.lg > viewportHeight;
+
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <View style={[styles.screen, safeAreaStyle]}>
       {title || onBack || trailing ? (
@@ -45,6 +65,9 @@ export function StackScreen({
       ) : null}
       {body === 'scroll' ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
+          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           bottomOffset={Math.max(footerHeight - keyboardOverlap, 0) + spacing.xxl}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
@@ -57,13 +80,13 @@ export function StackScreen({
         <View style={styles.body}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: keyboardOverlap }}>
-          <View
-            onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, bottomPaddingStyle]}
+        <KeyboardStickyView offset={{ opened: keyboardOverlap }} style={styles.footer}>
+          <Footer
+            hasDivider={body === 'list' || isOverflowing}
+            onHeightChange={setMeasuredFooterHeight}
           >
             {footer}
-          </View>
+          </Footer>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -80,10 +103,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    backgroundColor: colors.background,
-  },
+  footer: { backgroundColor: colors.background },
 }));

@@ -8,6 +8,7 @@ import { fonts } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
+import { TabBarFade } from './TabBarFade';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTabBarLayout } from './useTabBarLayout';
@@ -32,50 +33,53 @@ export function TabBar<Key extends string>({
     ? [styles.dockedBar, { height: height + bottomOffset, paddingBottom: bottomOffset }]
     : [styles.floatingBar, { height, bottom: bottomOffset }];
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
-      {tabs.map(({ key, label, icon }) => {
-        const isSelected = key === selectedKey;
-        const tone = isSelected ? 'accent' : 'secondary';
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={label}
-            onPress={() => onSelect(key)}
-            style={[
-              styles.tab,
-              isDocked ? styles.dockedTab : styles.floatingTab,
-              isSelected && !isDocked && styles.selected,
-            ]}
-          >
-            <View
-              style={
-                isDocked && [
-                  styles.indicator,
-                  isNarrow && styles.narrowIndicator,
-                  isSelected && styles.selected,
-                ]
-              }
+    <>
+      {!isDocked && <TabBarFade />}
+      <View role="tablist" style={[styles.bar, barStyle]}>
+        {tabs.map(({ key, label, icon }) => {
+          const isSelected = key === selectedKey;
+          const tone = isSelected ? 'accent' : 'secondary';
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
+              onPress={() => onSelect(key)}
+              style={[
+                styles.tab,
+                isDocked ? styles.dockedTab : styles.floatingTab,
+                isSelected && !isDocked && styles.selected,
+              ]}
             >
-              <Icon icon={icon} size={22} tone={tone} />
-            </View>
-            <Text
-              variant="tabLabel"
-              tone={tone}
-              numberOfLines={1}
-              allowFontScaling={!isNarrow}
-              adjustsFontSizeToFit
-              style={isSelected && styles.selectedLabel}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+              <View
+                style={
+                  isDocked && [
+                    styles.indicator,
+                    isNarrow && styles.narrowIndicator,
+                    isSelected && styles.selected,
+                  ]
+                }
+              >
+                <Icon icon={icon} size={22} tone={tone} />
+              </View>
+              <Text
+                variant="tabLabel"
+                tone={tone}
+                numberOfLines={1}
+                allowFontScaling={!isNarrow}
+                adjustsFontSizeToFit
+                style={isSelected && styles.selectedLabel}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

@@ -29,7 +29,7 @@ export function Touchable({
         hasRipple && styles.clipped,
         style,
         pressed && !hasRipple && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
       {...pressableProps}
     />

@@ -37,12 +37,13 @@ export type TextVariant = keyof typeof typography;
 
 export const DEFAULT_MAX_FONT_SCALE = 2;
 
-/** Lower limits for text that is already large or has a fixed width. */
+/** Lower limits for text that is already large, is in upper case or has a fixed width. */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   largeNumber: 1.3,
   screenTitle: 1.3,
   heading: 1.5,
   subheading: 1.6,
+  caption: 1.7,
   tabLabel: 1.15,
   code: 1.1,
 };

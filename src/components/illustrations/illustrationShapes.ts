@@ -39,6 +39,15 @@ const BACKDROP: Shape[] = [
   { path: createBox(205, 112, 42, 10, 2.5), fill: 'blue' },
 ];
 
+const OPEN_BOOK: Shape[] = [
+  {
+    path: 'M135 66q-20-12-46-6v56q26-6 46 5q20-11 46-5V60q-26-6-46 6Zv55',
+    fill: 'card',
+    stroke: 'accent',
+  },
+  { path: 'M100 76q12-1 24 4M100 89q12-1 24 4M146 93q12-5 24-4', stroke: 'accentMuted' },
+];
+
 export const ILLUSTRATION_SHAPES = {
   shelf: [
     {
@@ -70,14 +79,36 @@ export const ILLUSTRATION_SHAPES = {
   ],
   error: [
     ...BACKDROP,
-    {
-      path: 'M135 66q-20-12-46-6v56q26-6 46 5q20-11 46-5V60q-26-6-46 6Zv55',
-      fill: 'card',
-      stroke: 'accent',
-    },
-    { path: 'M100 76q12-1 24 4M100 89q12-1 24 4M146 93q12-5 24-4', stroke: 'accentMuted' },
+    ...OPEN_BOOK,
     { path: createEllipse(172, 54, 18), fill: 'coral' },
     { path: 'M172 45v10M172 63v.1', stroke: 'white', strokeWidth: 4.5 },
+  ],
+  openBook: [
+    ...BACKDROP,
+    ...OPEN_BOOK,
+    { path: 'M146 80q12-5 24-4', stroke: 'accentMuted' },
+    { path: 'M135 22a15 15 0 1 0 14.5 20.5a13 13 0 0 1-14.5-20.5Z', fill: 'gold' },
+  ],
+  tag: [
+    ...BACKDROP,
+    { path: 'M146 58l18-4l12 18l-10 47h-26Z', fill: 'coral', stroke: 'coral', strokeWidth: 6 },
+    { path: 'M104 66l24-24l24 24v52h-48Z', fill: 'accent', stroke: 'accent', strokeWidth: 8 },
+    { path: createEllipse(128, 62, 6), fill: 'accentTint' },
+    { path: 'M128 60q-4-30 22-34', stroke: 'darkGold' },
+    { path: 'M114 88h28M114 100h18', stroke: 'onAccent', strokeWidth: 4 },
+  ],
+  bin: [
+    ...BACKDROP,
+    { path: 'M106 64h58l-6 57h-46Z', fill: 'card', stroke: 'accent' },
+    { path: 'M122 78l2 30M135 78v30M148 78l-2 30', stroke: 'accentMuted', strokeWidth: 4 },
+    { path: 'M124 52V42h22v10', stroke: 'accent', strokeWidth: 5 },
+    { path: createBox(98, 52, 74, 13, 5), fill: 'accent' },
+  ],
+  key: [
+    ...BACKDROP,
+    { path: 'M135 72v44M135 98h16M135 113h20', stroke: 'darkGold', strokeWidth: 10 },
+    { path: createEllipse(135, 53, 25), fill: 'gold' },
+    { path: createSparkle(135, 53, 14), fill: 'white' },
   ],
   bookmark: [
     ...BACKDROP,
@@ -119,6 +150,12 @@ export const ILLUSTRATION_SHAPES = {
     ...BACKDROP,
     { path: CLOUD_PATH, fill: 'accent' },
     { path: 'M134 84V54M121 66l13-13l13 13', stroke: 'onAccent', strokeWidth: 5 },
+    { path: 'M120 107v5M134 107v8M148 107v5', stroke: 'accentMuted' },
+  ],
+  download: [
+    ...BACKDROP,
+    { path: CLOUD_PATH, fill: 'accent' },
+    { path: 'M134 53v30M121 71l13 13l13-13', stroke: 'onAccent', strokeWidth: 5 },
     { path: 'M120 107v5M134 107v8M148 107v5', stroke: 'accentMuted' },
   ],
   report: [

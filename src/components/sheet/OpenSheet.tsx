@@ -21,7 +21,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
@@ -58,6 +58,7 @@ export function OpenSheet({ onClose, isDirty = false, ...content }: OpenSheetPro
   const route = useContext(NavigationRouteContext);
   const registerSheet = useContext(RegisterSheetContext);
   const topInset = useSafeAreaInsets().top + spacing.sm;
+  const maxHeight = useWindowDimensions().height - topInset;
   const sheetId = useId();
   const modalRef = useRef<BottomSheetModal>(null);
   const [height, setHeight] = useState(ESTIMATED_HEIGHT);
@@ -84,6 +85,7 @@ export function OpenSheet({ onClose, isDirty = false, ...content }: OpenSheetPro
 
   const frameProps: SheetFrameProps = {
     ...content,
+    isOverflowing: height > maxHeight,
     onRequestClose: requestClose,
     onHeightChange: setHeight,
     dialog: isConfirmingDiscard && (

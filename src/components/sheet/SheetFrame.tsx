@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radius, spacing } from '@/theme/tokens';
 
+import { Footer } from '../Footer';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useBottomPadding } from '../useBottomPadding';
@@ -24,6 +25,8 @@ export interface SheetContent {
 
 export interface SheetFrameProps extends SheetContent {
   dialog: ReactNode;
+  /** True if the content is taller than the window allows. */
+  isOverflowing: boolean;
   onRequestClose: () => void;
   /** Receives the height at which the body would not need to scroll. */
   onHeightChange: (height: number) => void;
@@ -36,6 +39,7 @@ export function SheetFrame({
   footer,
   children,
   dialog,
+  isOverflowing,
   onRequestClose,
   onHeightChange,
 }: SheetFrameProps): ReactElement {
@@ -97,12 +101,9 @@ export function SheetFrame({
           </View>
         </BottomSheetScrollView>
         {footer ? (
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, bottomPaddingStyle]}
-          >
+          <Footer hasDivider={isOverflowing} onHeightChange={setFooterHeight}>
             {footer}
-          </View>
+          </Footer>
         ) : null}
       </View>
       {dialog}
@@ -124,5 +125,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   titles: { flex: 1, gap: 1 },
   scrollView: { flex: 1 },
   body: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 }));

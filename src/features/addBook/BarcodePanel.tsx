@@ -59,7 +59,7 @@ export function BarcodePanel({
       <EmptyState
         illustration="camera"
         title="Allow the camera to scan"
-        message="Oncemore needs the camera to read the barcode on a book. Scanning saves no pictures."
+        message="Oncemore needs the camera to read a book’s barcode. It saves no pictures."
         action={{ label: 'Open Settings', onPress: () => void links.openAppSettings() }}
         secondaryAction={keywordAction}
       />
@@ -94,7 +94,9 @@ export function BarcodePanel({
           />
         </View>
       )}
-      <View style={[styles.frame, isCompact && styles.compactFrame]} />
+      <View
+        style={[styles.frame, isShortWindow && styles.shortFrame, isCompact && styles.compactFrame]}
+      />
       {(!isCompact || hasSeenOtherBarcode) && (
         <View aria-live="polite" style={styles.hint}>
           <Text variant="secondary" tone="onCamera" align="center">
@@ -134,6 +136,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.onCamera,
     pointerEvents: 'none',
   },
+  shortFrame: { width: '60%', height: 96 },
   compactFrame: { width: '55%', height: 72 },
   hint: {
     paddingHorizontal: spacing.sm,

@@ -56,7 +56,7 @@ export function KeywordResults({
       <EmptyState
         illustration="noMatches"
         title="Which book is it?"
-        message="Type at least two letters of its title or author."
+        message="Type at least two letters of the book’s title or its author’s name."
       />
     );
   }

@@ -19,6 +19,7 @@ import { useLibrary, useToday } from '@/state/hooks';
 import { spacing } from '@/theme/tokens';
 
 const NO_VALUE = '–';
+const LONG_TITLE_LENGTH = 45;
 
 interface BookSummaryProps {
   book: Book;
@@ -44,7 +45,10 @@ export function BookSummary({ book, child }: BookSummaryProps): ReactElement {
       <View style={[styles.identity, fontScale > 1.4 && styles.stackedIdentity]}>
         <BookCover book={book} size={width < 360 ? 104 : 128} />
         <View style={styles.details}>
-          <Text role="heading" variant="heading">
+          <Text
+            role="heading"
+            variant={book.title.length > LONG_TITLE_LENGTH ? 'subheading' : 'heading'}
+          >
             {book.title}
           </Text>
           {credits !== '' && <Text variant="secondary">{credits}</Text>}

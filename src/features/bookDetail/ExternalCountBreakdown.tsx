@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,
   },
   text: { flexShrink: 1 },

@@ -4,8 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EmptyState } from '@/components/EmptyState';
 import { MenuSheet } from '@/components/sheet/MenuSheet';
-import { Text } from '@/components/Text';
 import { useBottomPadding } from '@/components/useBottomPadding';
 import { listReadings } from '@/domain/library/queries';
 import type { Book, Child, Reading } from '@/domain/records';
@@ -53,10 +53,11 @@ export function Timeline({ book, child, header }: TimelineProps): ReactElement {
         )}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
         ListEmptyComponent={
-          <Text tone="secondary" align="center" style={styles.emptyMessage}>
-            No readings logged yet. Each one will appear here, with {child.name}’s mood and your
-            notes.
-          </Text>
+          <EmptyState
+            illustration="openBook"
+            title="No readings logged yet"
+            message={`Each one will appear here, with ${child.name}’s mood and any notes.`}
+          />
         }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={[styles.list, bottomPaddingStyle]}
@@ -84,5 +85,4 @@ export function Timeline({ book, child, header }: TimelineProps): ReactElement {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.gutter },
   header: { gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  emptyMessage: { padding: spacing.xl },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { LineMarker } from '@/components/LineMarker';
 import { MoodFaces } from '@/components/MoodFaces';
 import { MOOD_LABELS } from '@/components/moods';
 import { SwipeRow } from '@/components/SwipeRow';
@@ -49,7 +50,9 @@ export function TimelineEntry({
   const content = (
     <>
       <View style={styles.rail}>
-        <View style={styles.dot} />
+        <LineMarker textVariant="rowTitle">
+          <View style={styles.dot} />
+        </LineMarker>
         <View style={styles.line} />
       </View>
       <View style={styles.body}>
@@ -98,7 +101,7 @@ export function TimelineEntry({
 const useStyles = createThemedStyles(({ colors }) => ({
   month: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
   entry: { flexDirection: 'row', gap: spacing.md, minHeight: 44 },
-  rail: { alignItems: 'center', gap: spacing.xs, paddingTop: 5 },
+  rail: { alignItems: 'center' },
   dot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.accent },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
   body: { flex: 1, gap: 3, paddingBottom: spacing.lg },

@@ -11,6 +11,7 @@ import { pickEditedFields } from '@/features/forms/pickEditedFields';
 import { useDiscardGuard } from '@/features/forms/useDiscardGuard';
 import { useFormSubmission } from '@/features/forms/useFormSubmission';
 import { AccentScope } from '@/theme/AccentScope';
+import { spacing } from '@/theme/tokens';
 
 import { AccentColorField } from './AccentColorField';
 import { ChildNameAndBirthdayFields } from './ChildNameAndBirthdayFields';
@@ -57,11 +58,14 @@ export function ChildFormScreen({
         </View>
         <ChildNameAndBirthdayFields form={form} />
         <AccentColorField form={form} />
-        {children}
+        {children ? <View style={styles.actions}>{children}</View> : null}
         {discardDialog}
       </StackScreen>
     </AccentScope>
   );
 }
 
-const styles = StyleSheet.create({ avatar: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center' },
+  actions: { paddingTop: spacing.lg },
+});

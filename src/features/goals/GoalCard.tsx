@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { Text } from '@/components/Text';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import type { GoalWithProgress } from '@/domain/goals/goalProgress';
 import type { ChildShelf } from '@/domain/library/queries';
 import { getShelfTotal } from '@/domain/totals';
@@ -36,6 +37,8 @@ export function GoalCard({
   const canEdit = useCanEditShelf(shelf.id);
   const shelfTotal = useLibrary((library) => getShelfTotal(library, shelf.id));
   const isUnused = !progress && shelfTotal === 0;
+  const isShortWindow = useIsShortWindow();
+  const hasIntroduction = canEdit && isSelected && isUnused && !isShortWindow;
   const hasCalendar = isSelected && !isUnused;
   const newGoalLabel = progress ? 'Set a new goal' : 'Set a goal';
 
@@ -48,6 +51,14 @@ export function GoalCard({
           shelfTotal={shelfTotal}
           onPress={canEdit ? () => sheets.openGoalSheet(shelf.id, progress?.goal) : undefined}
         />
+        {hasIntroduction && (
+          <View style={styles.introduction}>
+            <Illustration name="goal" />
+            <Text tone="secondary" align="center">
+              Choose a number and a date, and watch the stories add up.
+            </Text>
+          </View>
+        )}
         {canEdit && progress?.status !== 'active' && (
           <Button
             label={newGoalLabel}
@@ -58,14 +69,6 @@ export function GoalCard({
             onPress={() => sheets.openGoalSheet(shelf.id)}
             style={[styles.newGoal, hasCalendar && styles.aboveCalendar]}
           />
-        )}
-        {canEdit && isSelected && isUnused && (
-          <View style={styles.introduction}>
-            <Illustration name="goal" />
-            <Text tone="secondary" align="center">
-              Choose a number and a date, and watch the stories add up.
-            </Text>
-          </View>
         )}
         {hasCalendar && <ReadingCalendarButton />}
         {canEdit ? (
@@ -92,8 +95,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
   },
   newGoal: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
   aboveCalendar: { marginBottom: spacing.md },

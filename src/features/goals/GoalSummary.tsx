@@ -59,7 +59,7 @@ export function GoalSummary({
     <>
       <View style={styles.header}>
         <Avatar name={childName} size={32} />
-        <Text variant="barTitle" numberOfLines={2} style={styles.name}>
+        <Text variant="barTitle" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.name}>
           {childName}
         </Text>
         {progress && <GoalBadge progress={progress} />}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
+import { LineMarker } from '@/components/LineMarker';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { TierOffer } from '@/services/Billing';
@@ -45,9 +46,9 @@ export function TierCard({ offer, isCurrent, isSelected, onSelect }: TierCardPro
       </View>
       {benefits.map((benefit) => (
         <View key={benefit} style={styles.benefit}>
-          <View style={styles.check}>
+          <LineMarker textVariant="secondary">
             <Icon icon={Check} size={16} tone={isSelected ? 'accent' : 'secondary'} />
-          </View>
+          </LineMarker>
           <Text variant="secondary" tone="primary" style={styles.benefitText}>
             {benefit}
           </Text>
@@ -86,7 +87,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.textSecondary,
   },
   selectedRing: { borderWidth: 6, borderColor: colors.accent },
-  benefit: { flexDirection: 'row', gap: 10 },
-  check: { width: RING_SIZE, alignItems: 'center', paddingTop: 1 },
+  benefit: { flexDirection: 'row', gap: spacing.md, paddingLeft: 2 },
   benefitText: { flex: 1 },
 }));

@@ -20,7 +20,11 @@ export function NewRecoveryCodeStep({ code, onDone }: NewRecoveryCodeStepProps):
   const isShortWindow = useIsShortWindow();
   return (
     <StackScreen footer={<Button label="I’ve saved it" variant="tinted" onPress={onDone} />}>
-      <View style={styles.artwork}>{!isShortWindow && <Illustration name="bookmark" />}</View>
+      {!isShortWindow && (
+        <View style={styles.artwork}>
+          <Illustration name="key" />
+        </View>
+      )}
       <Introduction
         title="Save your recovery code"
         message="There’s no email or password. If you lose or change your phone, this code is the only way back into your account."

@@ -40,8 +40,7 @@ export function SharingOverview({ account }: { account: Account }): ReactElement
   return (
     <>
       <StackScreen
-        // The key scrolls back to the top, where a new invite appears.
-        key={newInvite?.inviteId}
+        scrollResetKey={newInvite?.inviteId}
         title="Sharing"
         onBack={navigation.goBack}
         refreshControl={refreshControl}

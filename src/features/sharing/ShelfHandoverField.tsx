@@ -1,7 +1,9 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
 import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
+import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { RadioRow } from '@/components/RadioRow';
 import { Section } from '@/components/Section';
@@ -25,13 +27,14 @@ export function ShelfHandoverField({ plan, onChange }: ShelfHandoverFieldProps):
             <RadioRow
               key={userId}
               label={`Hand it to ${displayName}`}
-              leading={<Avatar name={displayName} variant="tinted" />}
+              leading={<Avatar name={displayName} size={32} variant="tinted" />}
               isSelected={userId === successor?.userId}
               onSelect={() => onChange(userId)}
             />
           ))}
           <RadioRow
             label="Stop sharing it"
+            leading={<IconTile icon={CloudOff} />}
             isSelected={!successor}
             onSelect={() => onChange(null)}
           />

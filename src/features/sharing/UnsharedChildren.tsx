@@ -50,7 +50,7 @@ export function UnsharedChildren(): ReactElement {
       {chosen && (
         <RequestDialog
           title={`Upload ${chosen.child.name}’s shelf?`}
-          message="Its records will be stored on the Oncemore server. Nobody else sees them until you invite them."
+          message="Its records will be stored on the Oncemore server. Only the people you invite can see them."
           confirmLabel="Upload shelf"
           sendRequest={() => sync.uploadShelf(chosen.shelf.id)}
           successMessage={`Uploading ${chosen.child.name}’s shelf`}

@@ -21,9 +21,12 @@ export function BookCountLine({ bookId, activity }: BookCountLineProps): ReactEl
         </Text>
       </AnimatedCount>
       {activity.lastReadLabel !== null && (
-        <Text variant="metadata" numberOfLines={1} style={styles.date}>
-          · {activity.lastReadLabel}
-        </Text>
+        <>
+          <Text variant="metadata">·</Text>
+          <Text variant="metadata" numberOfLines={1} style={styles.date}>
+            {activity.lastReadLabel}
+          </Text>
+        </>
       )}
     </View>
   );

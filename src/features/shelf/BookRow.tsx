@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
 import { PlusOneButton } from '@/components/PlusOneButton';
@@ -21,7 +20,6 @@ export const BookRow = memo(function BookRow({
   actions: { onOpen, onLog, onLongPress, onEdit, onDelete },
 }: BookRowProps): ReactElement {
   const activity = useBookActivity(book);
-  const titleLineCount = Math.ceil(useWindowDimensions().fontScale);
   return (
     <SwipeRow
       itemName={book.title}
@@ -31,7 +29,7 @@ export const BookRow = memo(function BookRow({
     >
       <ListRow
         title={book.title}
-        titleLineCount={titleLineCount}
+        titleLineCount={1}
         subtitle={book.author}
         accessibilityLabel={activity.accessibilityLabel}
         leading={<BookCover book={book} size={60} />}

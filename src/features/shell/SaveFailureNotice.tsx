@@ -35,7 +35,7 @@ export function SaveFailureNotice({ children }: { children: ReactNode }): ReactE
         <Banner
           tone="danger"
           title="Your latest changes aren’t saved yet"
-          message="This phone may be out of space. Keep Oncemore open while you free some up. Everything saved earlier is safe."
+          message="Keep Oncemore open and free up space on this phone. Earlier records are safe."
           action={{ label: 'Try saving again', onPress: () => void store.saveChanges() }}
           style={[styles.banner, bannerInsetStyle]}
         />
@@ -47,5 +47,5 @@ export function SaveFailureNotice({ children }: { children: ReactNode }): ReactE
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, backgroundColor: colors.background },
-  banner: { marginHorizontal: spacing.md },
+  banner: { marginHorizontal: spacing.gutter },
 }));

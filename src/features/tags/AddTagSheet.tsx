@@ -44,7 +44,7 @@ export function AddTagSheet({ availableTags, onAdd, onClose }: AddTagSheetProps)
         control={form.control}
         name="tag"
         label="Tag"
-        placeholder="Bedtime, Library, Animals…"
+        placeholder="Bedtime, Library…"
         autoFocus
         returnKeyType="done"
         onSubmitEditing={() => submitForm(addTag)}

@@ -33,7 +33,12 @@ export function BackupScreen(): ReactElement {
   );
 
   return (
-    <StackScreen title="Backup" onBack={() => navigation.goBack()} footer={footer}>
+    <StackScreen
+      title="Backup"
+      onBack={() => navigation.goBack()}
+      footer={footer}
+      scrollResetKey={isBusy}
+    >
       <ConnectionFailureBanner />
       {status ? (
         <>

@@ -23,7 +23,7 @@ export function DriveBackupsScreen(): ReactElement {
         <DriveBackupList emailAddress={status.emailAddress} />
       ) : (
         <EmptyState
-          illustration="cloud"
+          illustration="download"
           title="Find your backups"
           message="Connect the Google account that you backed up to. Oncemore can’t see your other files."
         />

@@ -22,7 +22,7 @@ export function RestoreScreen(): ReactElement {
   return (
     <StackScreen title="Restore my records" onBack={() => navigation.goBack()}>
       <EmptyState
-        illustration="cloud"
+        illustration="download"
         title="Pick up where you left off"
         message="Bring back every book and reading. Where did you keep them?"
       />

@@ -51,6 +51,7 @@ export function ExportScreen(): ReactElement {
     <StackScreen
       title="Export"
       onBack={navigation.goBack}
+      scrollResetKey={exportMutation.isError}
       footer={
         hasRecords && (
           <Button
@@ -78,19 +79,17 @@ export function ExportScreen(): ReactElement {
             title="Take it with you"
             message={`${child.name}’s books and readings as a spreadsheet for Excel, Numbers or Google Sheets.`}
           />
-          <ListGroup title="In the file" footnote="Cover photos and goals aren’t included.">
+          <ListGroup
+            title="In the file"
+            footnote="Readings come with their times, moods and comments. Cover photos and goals aren’t included."
+          >
             <SettingsRow
               icon={BookOpen}
               label="Books on the shelf"
               value={formatNumber(books.length - wantListCount)}
             />
             <SettingsRow icon={Bookmark} label="Want to Read" value={formatNumber(wantListCount)} />
-            <SettingsRow
-              icon={CalendarDays}
-              label="Readings"
-              description="With times, moods and comments"
-              value={formatNumber(readingCount)}
-            />
+            <SettingsRow icon={CalendarDays} label="Readings" value={formatNumber(readingCount)} />
             <SettingsRow
               icon={Hash}
               label="Counted elsewhere"

@@ -45,6 +45,7 @@ export function ImportScreen(): ReactElement {
     <StackScreen
       title="Import"
       onBack={navigation.goBack}
+      scrollResetKey={importFile.errorMessage}
       footer={
         canEdit && (
           <Button

@@ -61,7 +61,7 @@ export function RecentlyDeletedScreen({
   if (rows.length === 0) {
     return (
       <StackScreen title="Recently Deleted" onBack={navigation.goBack}>
-        <EmptyState illustration="bookmark" title="Nothing deleted" message={RETENTION_NOTE} />
+        <EmptyState illustration="bin" title="Nothing deleted" message={RETENTION_NOTE} />
       </StackScreen>
     );
   }

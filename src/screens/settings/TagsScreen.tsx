@@ -19,7 +19,7 @@ export function TagsScreen({ navigation }: ScreenProps<'Tags'>): ReactElement {
     <StackScreen title="Tags" onBack={navigation.goBack}>
       {summaries.length === 0 ? (
         <EmptyState
-          illustration="bookmark"
+          illustration="tag"
           title="No tags yet"
           message="Tag a book “Bedtime” or “Library” when you add or edit it."
           action={{
@@ -28,7 +28,7 @@ export function TagsScreen({ navigation }: ScreenProps<'Tags'>): ReactElement {
           }}
         />
       ) : (
-        <ListGroup footnote="Renaming or removing a tag changes all of its books at once.">
+        <ListGroup footnote="Renaming or removing a tag changes all its books.">
           {summaries.map((summary) => (
             <SettingsRow
               key={summary.tag}

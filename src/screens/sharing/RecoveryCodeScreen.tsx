@@ -22,8 +22,7 @@ export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>):
   return (
     <StackScreen title="Recovery code" onBack={navigation.goBack}>
       <Text tone="secondary">
-        This code signs you in on a new phone. Keep a copy somewhere other than this one, such as a
-        password manager or on paper.
+        This code signs you in on a new phone. Keep a copy on paper or in a password manager.
       </Text>
       {isPending && <Skeleton height={220} borderRadius={radius.card} />}
       {code && <RecoveryCodeCard code={code} />}

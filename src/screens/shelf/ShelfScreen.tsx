@@ -125,7 +125,7 @@ function ShelfContent({ shelf }: { shelf: Shelf }): ReactElement {
           <EmptyState
             illustration="noMatches"
             title="No books match"
-            message="Try another word, or look through the whole shelf."
+            message="Try another word or tag."
             action={{ label: 'Show all books', onPress: () => setFilter(NO_FILTER) }}
           />
         }

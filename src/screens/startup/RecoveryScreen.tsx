@@ -86,7 +86,7 @@ export function RecoveryScreen({ services, failure, onReload }: RecoveryScreenPr
           onPress={() => runStep(retryLoading, 'Your records didn’t open.')}
         />
         <Button
-          label="Save a copy of the raw data"
+          label="Save a copy for repair"
           variant="tinted"
           isDisabled={isBusy}
           onPress={() => runStep(shareRawData, 'The copy couldn’t be saved.')}

@@ -51,7 +51,7 @@ describe('a corrupt value', () => {
 
   test('can be saved as raw data', async () => {
     const phone = await launchWithCorruptValue();
-    await pressButton('Save a copy of the raw data');
+    await pressButton('Save a copy for repair');
     await waitFor(() => expect(phone.shareSheet.sharedFiles).toHaveLength(1));
     expect(JSON.parse(phone.shareSheet.sharedFiles[0].text)['reading/00']).toBe(CORRUPT_VALUE);
   });

@@ -10,6 +10,7 @@ import { createEmitter } from '../standIns/createEmitter';
 import { createPreviewServices } from './createPreviewServices';
 import { emulateFontScale } from './emulateFontScale';
 import { loadFonts } from './loadFonts';
+import { lockClippedViews } from './lockClippedViews';
 import { installReactNativeShims, pressBack } from './reactNativeShims';
 import { resetPhone } from './resetPhone';
 
@@ -30,6 +31,7 @@ export async function startPhone(root: Root): Promise<void> {
 
   const { platform, textSize, systemBars } = usePreviewSettings.getState();
   installReactNativeShims();
+  lockClippedViews();
   if (textSize === '200%') emulateFontScale(2);
   if (systemBars === 'visible' || window.frameElement) document.body.dataset.systemBars = platform;
   usePreviewSettings.subscribe((settings) => {

@@ -26,6 +26,15 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
 }
 
+/** Scrolls to the last visible element with `text`, then calls `captureScreen`. */
+export async function captureText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  const element = page.getByText(text).filter({ visible: true }).last();
+  await element.waitFor();
+  // A render can replace the element during the scroll.
+  await expect(() => element.scrollIntoViewIfNeeded()).toPass();
+  await captureScreen(page, name);
+}
+
 /** Waits for two equal frames. With an endless animation, it returns the last frame. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   let previousFrame = await page.screenshot();

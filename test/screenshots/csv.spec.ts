@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen } from '../playwright/captureScreen';
+import { buildMemberDocuments, hanaShelf, oneChild, ren, renShelf } from '../fixtures/family';
+import { captureScreen, captureText } from '../playwright/captureScreen';
 import { test } from '../playwright/fixtures';
+import { storeRecords } from '../playwright/storeRecords';
 import { openTab, pressButton, startShelf } from '../playwright/userActions';
 
 const LOG = `Title,Author,ISBN,Date,Count,Mood
@@ -68,10 +70,26 @@ test('questions and refusals', async ({ openPhone }) => {
   await captureHeading(page, 'Nothing new to add', 'preview-nothing-new');
 });
 
+test('import into a read-only shelf', async ({ openPhone }) => {
+  const page = await openPhone();
+  await storeRecords(
+    page,
+    { child: [...oneChild.child, ren], shelf: [hanaShelf, renShelf] },
+    buildMemberDocuments('supporter'),
+  );
+  await openSettingsRow(page, 'Import from CSV');
+  await captureHeading(page, 'This shelf is read-only', 'import-read-only');
+});
+
 test('export', async ({ openPhone }) => {
   const page = await openPhone({ data: 'sample' });
   await openSettingsRow(page, 'Export to CSV');
   await captureHeading(page, 'Take it with you', 'export');
+  await page.evaluate(() => {
+    window.preview.services.fileStore.writeText = () => Promise.reject(new Error('Disk full.'));
+  });
+  await pressButton(page, 'Export CSV');
+  await captureText(page, 'Couldn’t export the file', 'csv/export-failed');
 });
 
 test('export of an empty shelf', async ({ openPhone }) => {

@@ -1,9 +1,10 @@
-import { captureScreen } from '../playwright/captureScreen';
+import { captureScreen, captureText } from '../playwright/captureScreen';
 import { test } from '../playwright/fixtures';
 import { launchApp, scanBarcode, updateSettings } from '../playwright/phoneActions';
 import { openTab, pressButton, startShelf } from '../playwright/userActions';
 
 const MOON = 'The Moon Forgot Her Slippers';
+const LONG_PRESS_MS = 1500;
 const LONG_TITLE =
   'Alexander and the Extraordinarily, Unbelievably, Remarkably Long Afternoon at the Seaside';
 
@@ -45,12 +46,17 @@ test('shelf', async ({ openPhone }) => {
   await pressButton(page, 'Done');
   await openTab(page, 'Want to Read');
   await captureScreen(page, 'library/want-to-read');
+  await pressButton(page, /^Badger Bakes a Cloud/);
+  await captureScreen(page, 'library/want-to-read-book');
 });
 
 test('book detail', async ({ openPhone }) => {
   const page = await openPhone({ data: 'sample' });
   await pressButton(page, new RegExp(`^${MOON}`));
   await captureScreen(page, 'library/book-detail');
+  await pressButton(page, /counted elsewhere$/);
+  await captureScreen(page, 'library/book-external-counts');
+  await pressButton(page, /counted elsewhere$/);
   await pressButton(page, 'Log reading');
   await page.getByRole('button', { name: 'Save reading' }).hover();
   await page.getByRole('radio', { name: 'Loved it' }).click();
@@ -136,6 +142,34 @@ test('add a book by keyword', async ({ openPhone }) => {
   await captureScreen(page, 'library/manual-entry');
 });
 
+test('a camera that fails', async ({ openPhone }) => {
+  const page = await openPhone({ data: 'sample', camera: 'unavailable' });
+  await pressButton(page, 'Add a book');
+  await captureText(page, 'The camera isn’t available', 'library/camera-unavailable');
+});
+
+test('gestures', async ({ openPhone }) => {
+  const page = await openPhone({ data: 'sample' });
+  await pressButton(page, 'Show as list');
+  const row = page.getByRole('button', { name: new RegExp(`^${MOON}`) });
+  await row.click({ delay: LONG_PRESS_MS });
+  await captureText(page, 'Arrange books by hand?', 'library/reorder-prompt');
+  await pressButton(page, 'Cancel');
+  await row.hover();
+  const box = await row.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(0, box.y + box.height / 2, { steps: 20 });
+  await page.mouse.up();
+  await captureText(page, /^Delete$/, 'library/shelf-swipe');
+  await launchApp(page);
+  await row.click();
+  await page
+    .getByRole('button', { name: /^Reading: / })
+    .first()
+    .click({ delay: LONG_PRESS_MS });
+  await captureText(page, 'This reading', 'library/reading-menu');
+});
+
 test('very long text', async ({ openPhone }) => {
   const name = 'Maximiliana-Wilhelmina Rosalie';
   const page = await openPhone();
@@ -155,6 +189,10 @@ test('settings', async ({ openPhone }) => {
   const page = await openPhone({ data: 'sample' });
   await openTab(page, 'Settings');
   await captureScreen(page, 'library/settings');
+  await captureText(page, /^About$/, 'library/settings-end');
+  await pressButton(page, /^Appearance/);
+  await captureScreen(page, 'library/appearance');
+  await pressButton(page, 'Close');
   await pressButton(page, 'About');
   await captureScreen(page, 'library/about');
   await pressButton(page, 'Back');
@@ -166,6 +204,9 @@ test('settings', async ({ openPhone }) => {
   await pressButton(page, 'Back');
   await pressButton(page, /^Children/);
   await captureScreen(page, 'library/children');
+  await pressButton(page, 'Add a child');
+  await captureScreen(page, 'library/add-child');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Edit Ren');
   await captureScreen(page, 'library/edit-child');
   await pressButton(page, 'Delete Ren’s shelf');
@@ -180,5 +221,7 @@ test('storage failures', async ({ openPhone }) => {
   await launchApp(page, { storage: 'normal' });
   await page.evaluate(() => window.preview.services.storage.setMany({ 'reading/00': '[{"id' }));
   await launchApp(page);
-  await captureScreen(page, 'library/recovery');
+  await captureText(page, 'Some records can’t be read', 'library/recovery');
+  await launchApp(page, { storage: 'readFailure' });
+  await captureText(page, 'Your records didn’t open', 'library/recovery-unavailable');
 });

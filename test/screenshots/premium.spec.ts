@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen } from '../playwright/captureScreen';
-import { expect, test } from '../playwright/fixtures';
+import { captureScreen, captureText } from '../playwright/captureScreen';
+import { test } from '../playwright/fixtures';
 import { launchApp, updateSettings } from '../playwright/phoneActions';
 import {
   buySelectedPass,
@@ -14,14 +14,6 @@ import {
 } from '../playwright/premiumActions';
 import { pressButton } from '../playwright/userActions';
 
-async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  const element = page.getByText(text).filter({ visible: true }).first();
-  // A refetch can replace the element during the scroll.
-  await expect(() => element.scrollIntoViewIfNeeded()).toPass();
-  await expect(element).toBeVisible();
-  await captureScreen(page, `premium/${name}`);
-}
-
 /** Changes the server's JSON responses for `url`, for states that the stand-ins never reach. */
 async function editResponses<Body>(page: Page, url: string, edit: (body: Body) => object) {
   await page.route(url, async (route) => {
@@ -33,17 +25,17 @@ async function editResponses<Body>(page: Page, url: string, edit: (body: Body) =
 test('offers', async ({ openPhone, serverUrl }) => {
   const page = await openPhone({ data: 'sample' });
   await openPremium(page);
-  await captureWithText(page, 'Continue with Gold', 'offers');
-  await captureWithText(page, 'Terms of use', 'offers-terms');
+  await captureText(page, 'Continue with Gold', 'premium/offers');
+  await captureText(page, 'Terms of use', 'premium/offers-terms');
   await pressButton(page, 'Restore purchase');
-  await captureWithText(page, 'Nothing to restore', 'nothing-to-restore');
+  await captureText(page, 'Nothing to restore', 'premium/nothing-to-restore');
 
   await setStoreBehavior(page, 'unavailable');
   await launchApp(page);
   await openPremium(page);
-  await captureWithText(page, 'The store isn’t available', 'store-unavailable');
+  await captureText(page, 'The store isn’t available', 'premium/store-unavailable');
   await updateSettings(page, { network: 'offline' });
-  await captureWithText(page, 'You’re offline', 'offline');
+  await captureText(page, 'You’re offline', 'premium/offline');
 
   await setStoreBehavior(page, 'normal');
   await launchApp(page, { network: 'online', server: 'unresponsive' });
@@ -53,7 +45,7 @@ test('offers', async ({ openPhone, serverUrl }) => {
   await editResponses<object>(page, `${serverUrl}/tiers?*`, (body) => ({ ...body, tiers: [] }));
   await launchApp(page, { server: 'normal' });
   await openPremium(page);
-  await captureWithText(page, /aren’t on sale/, 'not-offered');
+  await captureText(page, /aren’t on sale/, 'premium/not-offered');
 });
 
 test('purchase outcomes', async ({ openPhone, serverUrl }) => {
@@ -67,13 +59,13 @@ test('purchase outcomes', async ({ openPhone, serverUrl }) => {
   ] as const) {
     await setStoreBehavior(page, behavior);
     await pressButton(page, /^Get Gold/);
-    await captureWithText(page, title, `purchase-${behavior}`);
+    await captureText(page, title, `premium/purchase-${behavior}`);
   }
 
   await setStoreBehavior(page, 'normal');
   await page.route(`${serverUrl}/purchases`, (route) => route.abort());
   await pressButton(page, /^Get Gold/);
-  await captureWithText(page, 'Your purchase is safe', 'delivery-delayed');
+  await captureText(page, 'Your purchase is safe', 'premium/delivery-delayed');
 });
 
 test('passes', async ({ openPhone, serverUrl }) => {
@@ -81,7 +73,7 @@ test('passes', async ({ openPhone, serverUrl }) => {
   await openPremium(page);
   await createAccountForPass(page);
   await buySelectedPass(page);
-  await captureWithText(page, 'Your pass', 'active');
+  await captureText(page, 'Your pass', 'premium/active');
 
   const otherPage = await openPhone({ data: 'sample' });
   const storeAccount = await page.evaluate(() =>
@@ -93,17 +85,17 @@ test('passes', async ({ openPhone, serverUrl }) => {
   );
   await openPremium(otherPage);
   await createAccountForPass(otherPage);
-  await captureWithText(otherPage, /on another account/, 'held-by-other-account');
+  await captureText(otherPage, /on another account/, 'premium/held-by-other-account');
 
   await expirePass(page, serverUrl);
   await launchApp(page);
   await openPremium(page);
-  await captureWithText(page, 'Expired', 'expired');
+  await captureText(page, 'Expired', 'premium/expired');
 
   await launchApp(page, { data: 'sample' });
   await openPremium(page);
   await pressButton(page, 'Restore purchase');
-  await captureWithText(page, 'We found your pass', 'restore-needs-account');
+  await captureText(page, 'We found your pass', 'premium/restore-needs-account');
 });
 
 test('a child whom another pass covers', async ({ openPhone, serverUrl }) => {
@@ -119,13 +111,28 @@ test('a child whom another pass covers', async ({ openPhone, serverUrl }) => {
 
   await launchApp(page);
   await openPremium(page);
-  await captureWithText(page, /already covers/, 'covered');
+  await captureText(page, /already covers/, 'premium/covered');
+});
+
+test('a child who is not synced', async ({ openPhone }) => {
+  const page = await openPhone({ data: 'sample' });
+  await openPremium(page);
+  await pressButton(page, /^Continue with/);
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Mom');
+  await page.getByRole('checkbox', { name: 'Ren' }).click();
+  await pressButton(page, 'Agree and turn on');
+  await pressButton(page, 'I’ve saved it');
+  await captureText(page, /^Reports need a shelf/, 'premium/unsynced-child');
+  await buySelectedPass(page);
+  await pressButton(page, 'Open reports');
+  await page.getByRole('radio', { name: 'Ren' }).click();
+  await captureText(page, 'This shelf isn’t syncing', 'premium/reports-unsynced');
 });
 
 test('reports', async ({ openPhone, serverUrl }) => {
   const page = await openPhone({ data: 'sample' });
   await openReports(page);
-  await captureWithText(page, 'See passes', 'reports-no-pass');
+  await captureText(page, 'See passes', 'premium/reports-no-pass');
 
   await pressButton(page, 'See passes');
   await page.getByRole('radio', { name: /^Platinum/ }).click();
@@ -133,21 +140,21 @@ test('reports', async ({ openPhone, serverUrl }) => {
   await buySelectedPass(page);
   await runReportJob(page, serverUrl);
   await pressButton(page, 'Open reports');
-  await captureWithText(page, /report arrives/, 'reports');
+  await captureText(page, /report arrives/, 'premium/reports');
 
   await page
     .getByRole('button', { name: /readings ·/ })
     .first()
     .click();
-  await captureWithText(page, /^You read to Hana/, 'report');
-  await captureWithText(page, /written by AI/, 'report-end');
+  await captureText(page, /^You read to Hana/, 'premium/report');
+  await captureText(page, /written by AI/, 'premium/report-end');
 
   await expirePass(page, serverUrl);
   await launchApp(page);
   await openReports(page);
-  await captureWithText(page, /need a Gold pass/, 'reports-expired');
+  await captureText(page, /need a Gold pass/, 'premium/reports-expired');
   await updateSettings(page, { network: 'offline' });
-  await captureWithText(page, /You’re offline/, 'reports-offline');
+  await captureText(page, /You’re offline/, 'premium/reports-offline');
 });
 
 test('reports that are not written', async ({ openPhone, serverUrl }) => {
@@ -158,7 +165,7 @@ test('reports that are not written', async ({ openPhone, serverUrl }) => {
   await buySelectedPass(page);
   await updateSettings(page, { server: 'failing' });
   await pressButton(page, 'Open reports');
-  await captureWithText(page, 'Couldn’t load the reports', 'reports-error');
+  await captureText(page, 'Couldn’t load the reports', 'premium/reports-error');
 
   // The sample family has two children, so each month has two entries.
   const statuses = ['preparing', 'preparing', 'failed', 'failed', 'empty', 'empty'];
@@ -167,5 +174,5 @@ test('reports that are not written', async ({ openPhone, serverUrl }) => {
   }));
   await updateSettings(page, { server: 'normal' });
   await pressButton(page, 'Try again');
-  await captureWithText(page, 'In preparation', 'reports-unwritten');
+  await captureText(page, 'In preparation', 'premium/reports-unwritten');
 });

@@ -1,4 +1,4 @@
-import { captureScreen } from '../playwright/captureScreen';
+import { captureScreen, captureText } from '../playwright/captureScreen';
 import { test } from '../playwright/fixtures';
 import { launchApp, updateSettings } from '../playwright/phoneActions';
 import {
@@ -28,11 +28,6 @@ async function addMember(page, serverUrl, role, displayName) {
   await page.request.post(`${serverUrl}/invites/accept`, { data: { code, displayName } });
 }
 
-async function captureText(page, text: string | RegExp, name: string) {
-  await page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
-  await captureScreen(page, `sharing/${name}`);
-}
-
 /** Replaces the answers to `POST /sync` until the next call. */
 async function interceptSync(page, handleRoute) {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
@@ -51,15 +46,24 @@ test('turning on sharing', async ({ openPhone }) => {
   await page.getByRole('textbox', { name: 'Your name' }).fill('Mom');
   await captureScreen(page, 'sharing/turn-on');
   await pressButton(page, 'Agree and turn on');
-  await captureText(page, /^Couldn’t connect/, 'turn-on-offline');
+  await captureText(page, /^Couldn’t connect/, 'sharing/turn-on-offline');
   await updateSettings(page, { network: 'online' });
   await page.getByRole('checkbox', { name: 'Ren' }).click();
   await pressButton(page, 'Agree and turn on');
-  await captureText(page, 'Save your recovery code', 'new-recovery-code');
+  await captureText(page, 'Save your recovery code', 'sharing/new-recovery-code');
   await pressButton(page, 'I’ve saved it');
-  await captureText(page, 'Mom (you)', 'owner-alone');
+  await captureText(page, 'Mom (you)', 'sharing/owner-alone');
+  await pressButton(page, 'Upload Ren’s shelf');
+  await captureScreen(page, 'sharing/upload-shelf');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Name, Mom');
+  await captureScreen(page, 'sharing/rename-account');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Recovery code');
   await captureScreen(page, 'sharing/recovery-code');
+  await pressButton(page, 'Replace code');
+  await captureScreen(page, 'sharing/replace-recovery-code');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'sharing/sign-out');
@@ -67,7 +71,7 @@ test('turning on sharing', async ({ openPhone }) => {
   await pressButton(page, 'Use a recovery code');
   await page.getByRole('textbox', { name: 'Recovery code' }).fill('7KQ4-M2XD-9A1B-0000-ZZZZ-H3J5');
   await pressButton(page, 'Sign in');
-  await captureText(page, /^No account has/, 'sign-in-refused');
+  await captureText(page, /^No account has/, 'sharing/sign-in-refused');
 });
 
 test('invites and members', async ({ openPhone, serverUrl }) => {
@@ -79,7 +83,7 @@ test('invites and members', async ({ openPhone, serverUrl }) => {
   await pressButton(page, 'Invite someone');
   await captureScreen(page, 'sharing/create-invite');
   await pressButton(page, 'Create invite');
-  await captureText(page, /^Works once/, 'invite');
+  await captureText(page, /^Works once/, 'sharing/invite');
   await pressButton(page, 'Show QR');
   await captureScreen(page, 'sharing/qr-code');
   await pressButton(page, 'Close');
@@ -88,10 +92,22 @@ test('invites and members', async ({ openPhone, serverUrl }) => {
   await pressButton(page, 'Hand over ownership');
   await captureScreen(page, 'sharing/hand-over');
   await pressButton(page, 'Cancel');
-  await captureText(page, 'Delete account', 'invites-and-account');
+  await pressButton(page, /^Revoke Supporter/);
+  await captureScreen(page, 'sharing/revoke-invite');
+  await pressButton(page, 'Cancel');
+  await captureText(page, 'Delete account', 'sharing/invites-and-account');
   await pressButton(page, 'Delete account');
   await page.getByRole('radio', { name: 'Stop sharing it' }).click();
   await captureScreen(page, 'sharing/delete-account');
+  await pressButton(page, 'Delete my account');
+  await captureScreen(page, 'sharing/confirm-account-deletion');
+});
+
+test('the server’s invite page', async ({ page, serverUrl }) => {
+  await page.goto(`${serverUrl}/invite/7KQ4M2XD`);
+  await captureText(page, 'You’re invited', 'sharing/invite-page');
+  await page.goto(`${serverUrl}/invite/7KQ4`);
+  await captureText(page, 'This link is incomplete', 'sharing/invite-page-incomplete');
 });
 
 test('loading, offline and failing', async ({ openPhone }) => {
@@ -99,13 +115,13 @@ test('loading, offline and failing', async ({ openPhone }) => {
   await launchApp(page, { server: 'unresponsive' });
   await openSharing(page);
   await captureScreen(page, 'sharing/loading');
-  await captureText(page, 'Couldn’t load Hana’s family', 'load-failure');
+  await captureText(page, 'Couldn’t load Hana’s family', 'sharing/load-failure');
   await launchApp(page, { server: 'normal', network: 'offline' });
   await pressButton(page, LOG_READING);
   await openSharing(page);
-  await captureText(page, /^Go online to see Hana’s/, 'offline');
+  await captureText(page, /^Go online to see Hana’s/, 'sharing/offline');
   await pressButton(page, 'Delete account');
-  await captureText(page, 'Couldn’t load your shelves', 'delete-account-offline');
+  await captureText(page, 'Couldn’t load your shelves', 'sharing/delete-account-offline');
 });
 
 test('joining and being removed', async ({ openPhone }) => {
@@ -115,10 +131,10 @@ test('joining and being removed', async ({ openPhone }) => {
   await enterInviteCode(page, 'AAAA-BBBB');
   await page.getByRole('textbox', { name: 'Your name' }).fill('Grandma');
   await pressButton(page, 'Agree and accept invite');
-  await captureText(page, /^We can’t find/, 'accept-refused');
+  await captureText(page, /^We can’t find/, 'sharing/accept-refused');
 
   await launchApp(page, { link: `oncemore://invite/${code}` });
-  await captureText(page, 'You’re invited', 'accept-link');
+  await captureText(page, 'You’re invited', 'sharing/accept-link');
   await interceptSync(page, () => undefined);
   await page.getByRole('textbox', { name: 'Your name' }).fill('Grandma');
   await pressButton(page, 'Agree and accept invite');
@@ -126,19 +142,27 @@ test('joining and being removed', async ({ openPhone }) => {
   await captureScreen(page, 'sharing/first-download');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await launchApp(page);
-  await captureText(page, /read-only/, 'supporter-shelf');
+  await captureText(page, /read-only/, 'sharing/supporter-shelf');
+  await pressButton(page, /^The Moon Forgot Her Slippers/);
+  await captureScreen(page, 'sharing/supporter-book');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Want to Read');
+  await captureScreen(page, 'sharing/supporter-want-to-read');
   await openSharing(page);
-  await captureText(page, 'Grandma (you)', 'supporter-sharing');
+  await captureText(page, 'Grandma (you)', 'sharing/supporter-sharing');
   await pressButton(page, 'Back');
   await pressButton(page, /^Children/);
   await captureScreen(page, 'sharing/supporter-children');
+  await pressButton(page, 'Leave Hana’s shelf');
+  await captureScreen(page, 'sharing/leave-shelf');
+  await pressButton(page, 'Cancel');
 
   await pressButton(owner, 'Options for Grandma on Hana’s shelf');
   await pressButton(owner, 'Remove from shelf');
   await pressButton(owner, 'Remove');
   await owner.getByText('Grandma was removed').waitFor();
   await launchApp(page);
-  await captureText(page, /^You were removed/, 'removed');
+  await captureText(page, /^You were removed/, 'sharing/removed');
 });
 
 test('same child and dropped readings', async ({ openPhone }) => {
@@ -160,7 +184,7 @@ test('same child and dropped readings', async ({ openPhone }) => {
   await pressButton(owner, 'Make supporter');
   await owner.getByText('Dad is now a supporter').waitFor();
   await launchApp(page, { network: 'online' });
-  await captureText(page, /is now read-only/, 'read-only-notice');
+  await captureText(page, /is now read-only/, 'sharing/read-only-notice');
 });
 
 test('refusals', async ({ openPhone }) => {
@@ -168,7 +192,7 @@ test('refusals', async ({ openPhone }) => {
   await interceptSync(page, refuseRequest(426, 'update_required'));
   await launchApp(page);
   await pressButton(page, LOG_READING);
-  await captureText(page, 'Update Oncemore to keep sharing', 'update-required');
+  await captureText(page, 'Update Oncemore to keep sharing', 'sharing/update-required');
 
   await interceptSync(page, (route) => {
     const { cursor, changes } = route.request().postDataJSON();
@@ -188,7 +212,7 @@ test('refusals', async ({ openPhone }) => {
 
   await page.route('**/shelves', refuseRequest(401, 'unauthorized'));
   await launchApp(page);
-  await captureText(page, 'You were signed out of sharing', 'signed-out');
+  await captureText(page, 'You were signed out of sharing', 'sharing/signed-out');
 
   await page.unrouteAll();
   await openSharing(page);
@@ -198,7 +222,7 @@ test('refusals', async ({ openPhone }) => {
   await pressButton(page, 'I’ve saved it');
   await pressButton(page, 'Back');
   await openTab(page, 'Shelf');
-  await captureText(page, 'Sharing is paused for Hana', 'paused');
+  await captureText(page, 'Sharing is paused for Hana', 'sharing/paused');
   await pressButton(page, 'Choose what to do');
   await captureScreen(page, 'sharing/paused-options');
 });

@@ -1,16 +1,14 @@
 import { memoizeByReference } from './memoizeByReference';
 import type { Book } from './records';
-import { foldText, normalizeSearchText } from './searchText';
+import { foldText, normalizeSearchText, replacePunctuation } from './searchText';
 import { getTagKey } from './tags';
 
 type SearchableBook = Pick<Book, 'title'> & Partial<Pick<Book, 'author' | 'tags'>>;
 
-const PUNCTUATION = /[^\p{L}\p{N}\p{M} ]/gu;
-
 // Punctuation is removed, not replaced, so both "spider man" and "spiderman" match "Spider-Man".
 const getSearchableText = memoizeByReference((book: SearchableBook) =>
-  foldText(`${book.title} ${book.author ?? ''} ${book.tags?.join(' ') ?? ''}`).replace(
-    PUNCTUATION,
+  replacePunctuation(
+    foldText(`${book.title} ${book.author ?? ''} ${book.tags?.join(' ') ?? ''}`),
     '',
   ),
 );

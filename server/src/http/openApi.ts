@@ -33,6 +33,7 @@ function describeErrors(contract: RouteContract): Record<string, ResponseConfig>
     ...(hasInput && { 400: '`invalid_request`' }),
     ...(contract.authentication && { 401: '`unauthorized`' }),
     ...(hasBody && { 413: '`payload_too_large`' }),
+    ...(contract.body && { 415: '`unsupported_media_type`' }),
     ...(contract.rateLimit && { 429: '`rate_limited`, with a Retry-After header' }),
     ...contract.errors,
   };

@@ -6,11 +6,11 @@ interface TextLimits {
 }
 
 /** PostgreSQL rejects U+0000, and UTF-8 cannot encode a lone surrogate. */
-export function isStorableText(text: string): boolean {
+function isStorableText(text: string): boolean {
   return !text.includes('\0') && text.isWellFormed();
 }
 
-export function countCodePoints(text: string): number {
+function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 

@@ -42,7 +42,7 @@ async function createNonMemberError(
 
 /**
  * Guards every shelf route. Returns the account's role, or throws a 403 if that is below
- * `minimumRole`. A write calls `lockShelves` first, so that the role holds until it commits.
+ * `minimumRole`. A write calls `lockShelf` first, so that the role holds until it commits.
  */
 export async function authorizeShelf(
   database: Queryable,

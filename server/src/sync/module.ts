@@ -75,9 +75,11 @@ const syncRoute = defineRoute({
   bodyLimitBytes: MAX_SYNC_REQUEST_BYTES,
   response: { status: 200, description: 'One page of changes', schema: syncResponseSchema },
   errors: {
+    400: "`invalid_request`, or `unsupported_schema_version`: `schemaVersion` is newer than the server's",
     403: `\`read_only\`, ${NON_MEMBER_ERRORS}`,
     409: '`unknown_cursor`: the server lost the history that the cursor refers to',
     426: "`update_required`: `schemaVersion` is older than the server's",
+    503: '`try_again`: another request is creating the shelf',
   },
   handler: ({ dependencies, session, body }) => syncShelf(dependencies, session, body),
 });

@@ -48,8 +48,9 @@ async function checkAccess(
   const minimumRole = changes.length > 0 ? 'partner' : 'supporter';
   const role = await authorizeShelf(database, session.userId, shelfId, minimumRole);
   // The shelf was created after `head` was read. The phone's retry finds it.
-  if (head === undefined)
+  if (head === undefined) {
     throw new ApiError(503, 'try_again', `Shelf ${shelfId} is being created.`);
+  }
   return { head, role, receivedRevision: await resolveCursor(database, head, cursor) };
 }
 

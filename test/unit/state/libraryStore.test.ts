@@ -12,6 +12,9 @@ import {
   hanaShelf,
   moonBook,
   oneChild,
+  ren,
+  renShelf,
+  twoChildren,
 } from '../../fixtures/family';
 import { createTestStore } from '../createTestStore';
 
@@ -41,6 +44,13 @@ test('an edit is later than the version that it was made from, despite a slow cl
 test('a supporter’s write is refused', async () => {
   const { store } = await createTestStore(records, buildMemberDocuments('supporter'));
   await expect(store.executeCommand(logReading, { bookId })).rejects.toThrow('read-only');
+});
+
+test('a supporter edits a child of their own', async () => {
+  const documents = buildMemberDocuments('supporter');
+  const { store, getLibrary } = await createTestStore(twoChildren, documents);
+  await store.executeCommand(editChild, { shelfId: renShelf.id, name: 'Taro' });
+  expect(findRecord(getLibrary(), 'child', ren.id).name).toBe('Taro');
 });
 
 test('a supporter sorts without writing to the shelf', async () => {

@@ -24,6 +24,8 @@ const TIME_SUFFIX =
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\(.\)$/;
 const THREE_NUMBERS = /^(\d{1,4})[/.\-年 ]+(\d{1,2})[/.\-月 ]+(\d{1,4})[.日]?$/;
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
+/** On Hermes, `Date` accepts an hour, minute, second or offset that is out of range. */
+const VALID_TIME = /T(([01]\d|2[0-3])(:[0-5]\d){2}|24:00:00)(Z|[+-]([01]\d|2[0-3]):[0-5]\d)?$/;
 
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');
@@ -72,9 +74,9 @@ function addTimeOfDay(date: CalendarDate, match: RegExpExecArray): ImportTime | 
   let hour = Number(hourText);
   if (meridiem) hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
   const localTime = `${date}T${padNumber(hour)}:${minute}:${second}`;
-  const time = new Date(timeZone ? localTime + normalizeTimeZone(timeZone) : localTime);
-  if (Number.isNaN(time.getTime())) return null;
-  const instant = time.toISOString();
+  const dateTime = timeZone ? localTime + normalizeTimeZone(timeZone) : localTime;
+  if (!VALID_TIME.test(dateTime)) return null;
+  const instant = new Date(dateTime).toISOString();
   // The key has no seconds, because a spreadsheet can drop them when it saves.
   return { date, instant, key: timeZone ? `${instant.slice(0, 16)}Z` : localTime.slice(0, 16) };
 }

@@ -37,6 +37,9 @@ test.each([
   '2026-13-01',
   'last week',
   '2026-01-25 25:00',
+  '2026-01-25 10:61',
+  '2026-01-25 10:10:75',
+  '2026-01-25 10:10 +99:00',
 ])('does not guess a date from %s', (text) => {
   expect(parseDate(text, 'monthFirst')).toBeNull();
 });

@@ -20,7 +20,7 @@
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
-    <!-- largeHeap: reading a backup file holds several copies of it on the Java heap. -->
+    <!-- largeHeap: uploading a backup holds several copies of it on the Java heap. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"

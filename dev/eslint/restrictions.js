@@ -12,6 +12,12 @@ const hermesSyntax = [
   'Literal[regex.flags=/v/]',
 ].map((selector) => ({ selector, message: NOT_IN_HERMES }));
 
+const typedArraySyntax = {
+  selector:
+    ":matches(NewExpression[callee.name=/\\dArray$/], CallExpression[callee.object.name=/\\dArray$/]) > :matches([callee.property.name=/^(keys|values)$/][arguments.length=0], [callee.name='Set'])",
+  message: 'On Hermes, a typed array made from an iterator or a Set is empty. Pass an array.',
+};
+
 const browserSyntax = [
   "BinaryExpression[left.object.name='Platform'][right.value='web']",
   "CallExpression[callee.object.name='Platform'] > ObjectExpression > Property[key.name='web']",
@@ -76,7 +82,7 @@ const nativeImports = {
 };
 
 module.exports = {
-  phoneSyntax: [...hermesSyntax, ...browserSyntax, inlineStyleSyntax],
+  phoneSyntax: [...hermesSyntax, typedArraySyntax, ...browserSyntax, inlineStyleSyntax],
   colorSyntax,
   unavailableGlobals,
   bundleImports,

@@ -1,10 +1,13 @@
 import path from 'node:path';
 
-import { type Rule, RuleTester } from 'eslint';
+import { Linter, type Rule, RuleTester } from 'eslint';
 import { parser } from 'typescript-eslint';
 
 const importLayers = jest.requireActual<Rule.RuleModule>('../../../dev/eslint/importLayers');
 const noUnusedStyles = jest.requireActual<Rule.RuleModule>('../../../dev/eslint/noUnusedStyles');
+const { phoneSyntax } = jest.requireActual<{ phoneSyntax: object[] }>(
+  '../../../dev/eslint/restrictions',
+);
 
 const ruleTester = new RuleTester({ languageOptions: { parser } });
 
@@ -49,4 +52,17 @@ ruleTester.run('no-unused-styles', noUnusedStyles, {
       errors: [{ messageId: 'unused' }],
     },
   ],
+});
+
+test.each([
+  ['new Float64Array(map.keys())', 1],
+  ['Uint8Array.from(new Set(bytes))', 1],
+  ['new Float64Array([...map.keys()])', 0],
+  ['new Float64Array(Object.values(counts))', 0],
+])('%s has %i errors under the rules for Hermes', (code, errorCount) => {
+  const messages = new Linter().verify(code, {
+    rules: { 'no-restricted-syntax': ['error', ...phoneSyntax] },
+  });
+
+  expect(messages).toHaveLength(errorCount);
 });

@@ -42,7 +42,7 @@ function sortByNumber(
   selectTieText: (book: Book) => string = () => '',
 ): Book[] {
   const groups = groupBy(books, selectNumber);
-  const keys = Array.from(new Float64Array(groups.keys()).sort());
+  const keys = Array.from(new Float64Array([...groups.keys()]).sort());
   return keys.flatMap((key) => {
     const group = groups.get(key) ?? [];
     return group.length > 1 ? sortByText(group, selectTieText) : group;

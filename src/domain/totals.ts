@@ -1,5 +1,6 @@
 import type { Library } from './library/library';
 import { listBooks, listExternalCounts, listReadings } from './library/queries';
+import { memoizeByReference } from './memoizeByReference';
 import type { Instant, Reading } from './records';
 
 /** The readings counted elsewhere for a book or a shelf: the specification's `externalOffset`. */
@@ -14,12 +15,19 @@ export function getBookTotal(library: Library, bookId: string): number {
   return listReadings(library, bookId).length + getExternalTotal(library, bookId);
 }
 
+const getShelfTotalCache = memoizeByReference<Library, Map<string, number>>(() => new Map());
+
 /** Includes the books that were moved back to Want to Read. */
 export function getShelfTotal(library: Library, shelfId: string): number {
-  return listBooks(library, shelfId).reduce(
-    (sum, book) => sum + getBookTotal(library, book.id),
-    getExternalTotal(library, shelfId),
-  );
+  const totalsByShelfId = getShelfTotalCache(library);
+  const total =
+    totalsByShelfId.get(shelfId) ??
+    listBooks(library, shelfId).reduce(
+      (sum, book) => sum + getBookTotal(library, book.id),
+      getExternalTotal(library, shelfId),
+    );
+  totalsByShelfId.set(shelfId, total);
+  return total;
 }
 
 export function getLastReadAt(library: Library, bookId: string): Instant | null {

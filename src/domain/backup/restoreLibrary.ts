@@ -5,7 +5,7 @@ import {
   type LocalRecordLists,
   updateLibrary,
 } from '../library/library';
-import { findChildShelf, listBooks, listReadings } from '../library/queries';
+import { findChildShelf, listBooks } from '../library/queries';
 import { listShelfRecords, type ShelfRecords } from '../library/shelfRecords';
 import { type BaseRecord, RECORD_TYPES, type RecordType } from '../records';
 import type { BackupFile } from './backupSchema';
@@ -50,8 +50,9 @@ function mergeVersions<Item extends BaseRecord>(
   const recordsById = new Map(phoneRecords.map((record) => [record.id, record]));
   for (const record of backupRecords) {
     const phoneRecord = recordsById.get(record.id);
-    if (!phoneRecord || record.updatedAt > phoneRecord.updatedAt)
+    if (!phoneRecord || record.updatedAt > phoneRecord.updatedAt) {
       recordsById.set(record.id, record);
+    }
   }
   return [...recordsById.values()];
 }
@@ -111,6 +112,24 @@ export function restoreLibrary(
   return updateLibrary(EMPTY_LIBRARY, { ...records, reading });
 }
 
+/** Compares bucket by bucket, since a reading has the same id prefix in both libraries. */
+function findBookIdsWithMissingReadings(
+  phoneLibrary: Library,
+  backupLibrary: Library,
+): Set<string> {
+  const bookIds = new Set<string>();
+  phoneLibrary.tables.reading.forEach((phoneReadings, idPrefix) => {
+    const bookIdsByReadingId = new Map<string, string>();
+    backupLibrary.tables.reading.get(idPrefix)?.forEach(({ id, bookId, deleted }) => {
+      if (!deleted) bookIdsByReadingId.set(id, bookId);
+    });
+    phoneReadings.forEach(({ id, bookId, deleted }) => {
+      if (!deleted && bookIdsByReadingId.get(id) !== bookId) bookIds.add(bookId);
+    });
+  });
+  return bookIds;
+}
+
 /** Whether the phone shows a child, book or reading on `shelfId` that the backup does not show. */
 export function hasRecordsOutsideBackup(
   phoneLibrary: Library,
@@ -119,9 +138,8 @@ export function hasRecordsOutsideBackup(
 ): boolean {
   if (!findChildShelf(backupLibrary, shelfId)) return true;
   const backupBookIds = new Set(listBooks(backupLibrary, shelfId).map(({ id }) => id));
-  return listBooks(phoneLibrary, shelfId).some((book) => {
-    if (!backupBookIds.has(book.id)) return true;
-    const backupReadingIds = new Set(listReadings(backupLibrary, book.id).map(({ id }) => id));
-    return listReadings(phoneLibrary, book.id).some(({ id }) => !backupReadingIds.has(id));
-  });
+  const phoneBookIds = listBooks(phoneLibrary, shelfId).map(({ id }) => id);
+  if (phoneBookIds.some((id) => !backupBookIds.has(id))) return true;
+  const bookIdsWithMissingReadings = findBookIdsWithMissingReadings(phoneLibrary, backupLibrary);
+  return phoneBookIds.some((id) => bookIdsWithMissingReadings.has(id));
 }

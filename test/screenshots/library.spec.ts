@@ -8,6 +8,19 @@ const LONG_PRESS_MS = 1500;
 const LONG_TITLE =
   'Alexander and the Extraordinarily, Unbelievably, Remarkably Long Afternoon at the Seaside';
 
+/** Uses touch events, because a mouse drag ends with a click on `row`. */
+async function swipeLeft(page, row) {
+  await row.hover();
+  const box = await row.boundingBox();
+  const y = box.y + box.height / 2;
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await dispatchTouch('touchStart', [{ x: 220, y }]);
+  for (let x = 200; x > 0; x -= 20) await dispatchTouch('touchMove', [{ x, y }]);
+  await dispatchTouch('touchEnd', []);
+}
+
 test('first launch and empty screens', async ({ openPhone }) => {
   const page = await openPhone();
   await page.getByRole('textbox', { name: 'Child’s name' }).fill('Hana');
@@ -155,11 +168,7 @@ test('gestures', async ({ openPhone }) => {
   await row.click({ delay: LONG_PRESS_MS });
   await captureText(page, 'Arrange books by hand?', 'library/reorder-prompt');
   await pressButton(page, 'Cancel');
-  await row.hover();
-  const box = await row.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(0, box.y + box.height / 2, { steps: 20 });
-  await page.mouse.up();
+  await swipeLeft(page, row);
   await captureText(page, /^Delete$/, 'library/shelf-swipe');
   await launchApp(page);
   await row.click();

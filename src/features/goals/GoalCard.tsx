@@ -11,7 +11,8 @@ import { useIsShortWindow } from '@/components/useIsShortWindow';
 import type { GoalWithProgress } from '@/domain/goals/goalProgress';
 import type { ChildShelf } from '@/domain/library/queries';
 import { getShelfTotal } from '@/domain/totals';
-import { useCanEditShelf, useLibrary } from '@/state/hooks';
+import { useLibraryWhileFocused } from '@/features/shell/useLibraryWhileFocused';
+import { useCanEditShelf } from '@/state/hooks';
 import { AccentScope } from '@/theme/AccentScope';
 import { spacing } from '@/theme/tokens';
 
@@ -35,7 +36,7 @@ export function GoalCard({
 }: GoalCardProps): ReactElement {
   const { child, shelf } = childShelf;
   const canEdit = useCanEditShelf(shelf.id);
-  const shelfTotal = useLibrary((library) => getShelfTotal(library, shelf.id));
+  const shelfTotal = getShelfTotal(useLibraryWhileFocused(), shelf.id);
   const isUnused = !progress && shelfTotal === 0;
   const isShortWindow = useIsShortWindow();
   const hasIntroduction = canEdit && isSelected && isUnused && !isShortWindow;

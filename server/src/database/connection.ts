@@ -31,6 +31,8 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // Concurrent statements of one transaction share a round trip, and run in the order sent.
+    pipeline: true,
     // A high cost estimate starts JIT compilation, which takes longer than any of these queries.
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits the hook.
     onConnect: (client) => client.query('set jit = off'),

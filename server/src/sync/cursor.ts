@@ -33,17 +33,17 @@ async function isKnownWrite(database: Queryable, head: ShelfHead, id: string): P
   return rowCount === 1;
 }
 
-/** Returns the cursor's revision, or throws a 409 if this database never issued the cursor. */
-export async function resolveCursor(
+/** Returns the cursor's revision, or null if this database never issued the cursor. */
+export async function findCursorRevision(
   database: Queryable,
   head: ShelfHead,
   cursor: string | null,
-): Promise<number> {
+): Promise<number | null> {
   if (cursor === null) return 0;
   const [, revisionText, writeId] = /^(\d+)\.(.+)$/.exec(cursor) ?? [];
   const revision = Number(revisionText);
   if (writeId && revision <= head.revision && (await isKnownWrite(database, head, writeId))) {
     return revision;
   }
-  throw createUnknownCursorError();
+  return null;
 }

@@ -15,6 +15,7 @@ import { buildLookupByIds, isAnyOf } from './recordQueries.js';
 import {
   type Book,
   type Change,
+  groupIdsByType,
   listRecordsOfType,
   RECORD_TYPES,
   type RecordsByType,
@@ -184,13 +185,14 @@ export async function resolveChanges(
   changes: Change[],
 ): Promise<Resolution> {
   const draft = createShelfDraft(context.transaction, context.shelfId);
-  for (const recordType of RECORD_TYPES) {
-    await draft[recordType].loadByIds(listRecordsOfType(changes, recordType).map(({ id }) => id));
-  }
-  const mergeTargetIds = draft.book.listCurrent().flatMap((book) => book.mergedIntoBookId ?? []);
+  const sentIds = groupIdsByType(changes);
   const referencedBookIds = changes.flatMap((change) => getBookId(change) ?? []);
-  // A live book needs neither a merge followed nor restoring, so the draft does not load it.
-  const liveBookIds = await findLiveBookIds(context, referencedBookIds);
+  const [liveBookIds] = await Promise.all([
+    // A live book needs neither a merge followed nor restoring, so the draft does not load it.
+    findLiveBookIds(context, referencedBookIds),
+    ...RECORD_TYPES.map((recordType) => draft[recordType].loadByIds([...sentIds[recordType]])),
+  ]);
+  const mergeTargetIds = draft.book.listCurrent().flatMap((book) => book.mergedIntoBookId ?? []);
   const otherBookIds = referencedBookIds.filter((id) => !liveBookIds.has(id));
   await loadMergeChains(draft.book, [...mergeTargetIds, ...otherBookIds]);
 

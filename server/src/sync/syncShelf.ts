@@ -4,7 +4,7 @@ import type { CoreDependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import { authorizeShelf } from '../sharing/authorizeShelf.js';
 import type { Role } from '../sharing/roles.js';
-import { createUnknownCursorError, formatCursor, resolveCursor } from './cursor.js';
+import { createUnknownCursorError, findCursorRevision, formatCursor } from './cursor.js';
 import {
   createRejection,
   parseChanges,
@@ -46,12 +46,16 @@ async function checkAccess(
     throw createUnknownCursorError();
   }
   const minimumRole = changes.length > 0 ? 'partner' : 'supporter';
-  const role = await authorizeShelf(database, session.userId, shelfId, minimumRole);
+  const [role, receivedRevision] = await Promise.all([
+    authorizeShelf(database, session.userId, shelfId, minimumRole),
+    head ? findCursorRevision(database, head, cursor) : null,
+  ]);
   // The shelf was created after `head` was read. The phone's retry finds it.
   if (head === undefined) {
     throw new ApiError(503, 'try_again', `Shelf ${shelfId} is being created.`);
   }
-  return { head, role, receivedRevision: await resolveCursor(database, head, cursor) };
+  if (receivedRevision === null) throw createUnknownCursorError();
+  return { head, role, receivedRevision };
 }
 
 /** Creates the shelf from its child and shelf records, or rejects every change. */

@@ -33,11 +33,11 @@ async function storeVersions(
   head: ShelfHead,
   versions: NewVersion[],
 ): Promise<void> {
-  for (const recordType of RECORD_TYPES) {
-    if (recordType === 'shelf') continue;
+  const upserts = RECORD_TYPES.filter((recordType) => recordType !== 'shelf').map((recordType) => {
     const typeVersions = versions.filter((version) => version.recordType === recordType);
-    await upsertVersions(transaction, recordType, typeVersions);
-  }
+    return upsertVersions(transaction, recordType, typeVersions);
+  });
+  await Promise.all([...upserts, storeShelfHead(transaction, head)]);
   const shelf = versions.find(({ recordType }) => recordType === 'shelf');
   if (shelf) {
     const { record, revision, writerSessionId } = shelf;
@@ -46,7 +46,6 @@ async function storeVersions(
       .set({ ...record, updatedAt: new Date(record.updatedAt), revision, writerSessionId })
       .where(eq(shelves.id, head.shelfId));
   }
-  await storeShelfHead(transaction, head);
 }
 
 function listCorrections(draft: ShelfDraft, changes: Change[]): Change[] {

@@ -4,7 +4,7 @@ import { applyChanges, assertWithinRecordLimits } from '@/domain/commands/applyC
 import type { Command } from '@/domain/commands/command';
 import type { ExecutedCommand } from '@/domain/commands/undoChanges';
 import type { DateFormatter } from '@/domain/dateFormatter';
-import { findShelfId } from '@/domain/library/shelfRecords';
+import { groupChangesByShelfId } from '@/domain/library/shelfRecords';
 import type { RecordChange } from '@/domain/recordChange';
 import { RuleError } from '@/domain/RuleError';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
@@ -54,14 +54,17 @@ export interface LibraryStoreDependencies {
   dateFormatter: DateFormatter;
 }
 
-function assertPermitted(snapshot: Snapshot, change: RecordChange): void {
-  const shelfId = findShelfId(snapshot.library, change);
-  if (shelfId === undefined) return;
-  if (!canEditShelf(snapshot, shelfId)) throw new RuleError('This shelf is read-only for you.');
-  const isChildDeletion = change.recordType === 'child' && change.record.deleted;
-  if (isChildDeletion && getShelfRole(snapshot, shelfId) !== 'owner') {
-    throw new RuleError('Only the owner of this shelf can delete it.');
-  }
+function assertPermitted(snapshot: Snapshot, changes: readonly RecordChange[]): void {
+  groupChangesByShelfId(snapshot.library, changes).forEach((shelfChanges, shelfId) => {
+    if (shelfId === undefined) return;
+    if (!canEditShelf(snapshot, shelfId)) throw new RuleError('This shelf is read-only for you.');
+    const deletesChild = shelfChanges.some(
+      ({ recordType, record }) => recordType === 'child' && record.deleted,
+    );
+    if (deletesChild && getShelfRole(snapshot, shelfId) !== 'owner') {
+      throw new RuleError('Only the owner of this shelf can delete it.');
+    }
+  });
 }
 
 /** `initialSnapshot` is what `loadSnapshot` read from `dependencies.storage`. */
@@ -99,7 +102,7 @@ export function createLibraryStore(
     const changes = command(context, input);
     const library = applyChanges(previous.library, changes, now);
     const next = { library, documents: previous.documents };
-    changes.forEach((change) => assertPermitted(next, change));
+    assertPermitted(next, changes);
     assertWithinRecordLimits(previous.library, library);
 
     const executedCommand = { previousLibrary: previous.library, changes };

@@ -2,7 +2,8 @@ import type { ExecutedCommand } from '../commands/undoChanges';
 import { toInstantRange } from '../dateRange';
 import { findRecord, type Library } from '../library/library';
 import { findChildShelf } from '../library/queries';
-import { findShelfId } from '../library/shelfRecords';
+import { groupChangesByShelfId } from '../library/shelfRecords';
+import type { RecordChange } from '../recordChange';
 import type { Child } from '../records';
 import { getShelfTotal } from '../totals';
 import { listGoals } from './goalProgress';
@@ -19,14 +20,14 @@ export interface Milestone {
 
 /** A shelf that received several records, as in an import, is left out. */
 function listShelvesWithOneNewRecord(command: ExecutedCommand, library: Library): string[] {
-  const counts = new Map<string, number>();
-  for (const change of command.changes) {
-    if (change.recordType !== 'reading' && change.recordType !== 'externalCount') continue;
-    if (findRecord(command.previousLibrary, change.recordType, change.record.id)) continue;
-    const shelfId = findShelfId(library, change);
-    if (shelfId !== undefined) counts.set(shelfId, (counts.get(shelfId) ?? 0) + 1);
-  }
-  return [...counts].filter(([, count]) => count === 1).map(([shelfId]) => shelfId);
+  const entryChanges = command.changes.filter(
+    ({ recordType }) => recordType === 'reading' || recordType === 'externalCount',
+  );
+  const isNewRecord = ({ recordType, record }: RecordChange): boolean =>
+    !findRecord(command.previousLibrary, recordType, record.id);
+  return [...groupChangesByShelfId(library, entryChanges)]
+    .filter(([, changes]) => changes.length === 1 && changes.every(isNewRecord))
+    .flatMap(([shelfId]) => shelfId ?? []);
 }
 
 /** A shelf before and after a command. */

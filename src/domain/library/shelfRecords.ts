@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import type { RecordChange } from '../recordChange';
 import { RECORD_TYPES, type RecordType } from '../records';
 import { findRecord, type Library, listRecords, updateLibrary } from './library';
@@ -33,7 +34,7 @@ export function eraseShelf(library: Library, shelfId: string): Library {
 }
 
 /** Returns undefined if the record's link to its shelf is not in `library`. */
-export function findShelfId(library: Library, change: RecordChange): string | undefined {
+function findShelfId(library: Library, change: RecordChange): string | undefined {
   switch (change.recordType) {
     case 'child':
       return listRecords(library, 'shelf').find((shelf) => shelf.childId === change.record.id)?.id;
@@ -44,4 +45,18 @@ export function findShelfId(library: Library, change: RecordChange): string | un
     default:
       return change.record.shelfId;
   }
+}
+
+/** Groups by `findShelfId`. A book is looked up once, however many of its readings changed. */
+export function groupChangesByShelfId(
+  library: Library,
+  changes: readonly RecordChange[],
+): Map<string | undefined, RecordChange[]> {
+  const shelfIdsByBookId = new Map<string, string | undefined>();
+  return groupBy(changes, (change) => {
+    if (change.recordType !== 'reading') return findShelfId(library, change);
+    const { bookId } = change.record;
+    if (!shelfIdsByBookId.has(bookId)) shelfIdsByBookId.set(bookId, findShelfId(library, change));
+    return shelfIdsByBookId.get(bookId);
+  });
 }

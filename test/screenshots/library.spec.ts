@@ -1,6 +1,8 @@
+import { moonBook, oneChild } from '../fixtures/family';
 import { captureScreen, captureText } from '../playwright/captureScreen';
 import { test } from '../playwright/fixtures';
 import { launchApp, scanBarcode, updateSettings } from '../playwright/phoneActions';
+import { storeRecords } from '../playwright/storeRecords';
 import { openTab, pressButton, startShelf } from '../playwright/userActions';
 
 const MOON = 'The Moon Forgot Her Slippers';
@@ -233,4 +235,16 @@ test('storage failures', async ({ openPhone }) => {
   await captureText(page, 'Some records can’t be read', 'library/recovery');
   await launchApp(page, { storage: 'readFailure' });
   await captureText(page, 'Your records didn’t open', 'library/recovery-unavailable');
+  await launchApp(page, { storage: 'normal' });
+  await page.evaluate(() => window.preview.services.storage.setMany({ layoutVersion: '999' }));
+  await launchApp(page);
+  await captureText(page, 'Update Oncemore', 'library/recovery-newer-layout');
+});
+
+test('rendering error', async ({ openPhone }) => {
+  const page = await openPhone();
+  // React logs the error that the boundary catches.
+  await page.addInitScript(() => (console.error = () => undefined));
+  await storeRecords(page, { ...oneChild, book: [{ ...moonBook, tags: null }] });
+  await captureText(page, 'Something went wrong', 'library/rendering-error');
 });

@@ -165,6 +165,22 @@ test('joining and being removed', async ({ openPhone }) => {
   await captureText(page, /^You were removed/, 'sharing/removed');
 });
 
+test('a book that another phone deletes while it is open', async ({ openPhone }) => {
+  const owner = await openOwnerPhone(openPhone);
+  const code = await createInvite(owner, 'Supporter');
+  const page = await openPhone({ link: `oncemore://invite/${code}` });
+  await acceptInviteAs(page, 'Grandma');
+  await pressButton(page, /^The Moon Forgot Her Slippers/);
+  await launchApp(owner);
+  await pressButton(owner, /^The Moon Forgot Her Slippers/);
+  await pressButton(owner, 'More actions');
+  await pressButton(owner, 'Delete book');
+  await pressButton(owner, 'Delete');
+  // The deletion arrives with the next poll, which runs every 15 seconds.
+  await page.getByRole('button', { name: 'Go back' }).waitFor({ timeout: 45_000 });
+  await captureScreen(page, 'sharing/missing-book');
+});
+
 test('same child and dropped readings', async ({ openPhone }) => {
   const owner = await openOwnerPhone(openPhone);
   const code = await createInvite(owner, 'Partner');
@@ -225,4 +241,6 @@ test('refusals', async ({ openPhone }) => {
   await captureText(page, 'Sharing is paused for Hana', 'sharing/paused');
   await pressButton(page, 'Choose what to do');
   await captureScreen(page, 'sharing/paused-options');
+  await pressButton(page, /^Continue with a copy/);
+  await captureText(page, 'Continue with a copy?', 'sharing/continue-with-copy');
 });

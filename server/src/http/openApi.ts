@@ -75,7 +75,7 @@ export function renderOpenApiDocument(routes: Route[]): string {
   for (const route of routes) registry.registerPath(describeRoute(route.contract));
   const document = new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Oncemore API', version: '1.0.0' },
+    info: { title: 'Oncemore API', version: '1.0.1' },
   });
   return `${JSON.stringify(document, null, 2)}\n`;
 }

@@ -1,5 +1,4 @@
 import { changeMemberRole, createInvite, removeMember } from '@/api/sharing';
-import { editBook } from '@/domain/commands/bookCommands';
 import { findRecord } from '@/domain/library/library';
 import { accountDocument, canEditShelf } from '@/state/sharingDocuments';
 import { deleteChild } from '@/state/shelfActions';
@@ -21,10 +20,6 @@ let bookId: string;
 beforeEach(async () => {
   ({ owner, partner, shelfId, bookId } = await createTestFamily(server));
 });
-
-function renameBook(phone: TestPhone, title: string) {
-  return phone.store.executeCommand(editBook, { bookId, fields: { title } });
-}
 
 function listTitles(phone: TestPhone): string[] {
   return phone.listVisibleBooks().map(({ title }) => title);
@@ -61,7 +56,7 @@ describe('rule 2: ownership', () => {
 
 describe('rule 11: 403', () => {
   test("read_only replaces the pending changes with the server's copy", async () => {
-    await renameBook(partner, 'Dropped');
+    await partner.renameBook(bookId, 'Dropped');
     await partner.logReading(bookId);
     partner.interceptNextSyncRequest((request, forward) =>
       demotePartner().then(() => forward(request)),

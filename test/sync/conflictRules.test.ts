@@ -1,4 +1,4 @@
-import { deleteBook, editBook } from '@/domain/commands/bookCommands';
+import { deleteBook } from '@/domain/commands/bookCommands';
 import { addGoal } from '@/domain/commands/goalCommands';
 import { listGoalsWithProgress } from '@/domain/goals/goalProgress';
 
@@ -19,10 +19,6 @@ beforeEach(async () => {
   ({ owner, partner, shelfId, bookId } = await createTestFamily(server));
 });
 
-function renameBook(phone: TestPhone, title: string) {
-  return phone.store.executeCommand(editBook, { bookId, fields: { title } });
-}
-
 function listTitles(phone: TestPhone): string[] {
   return phone.listVisibleBooks().map(({ title }) => title);
 }
@@ -31,8 +27,8 @@ describe('rule 4: conflicts', () => {
   test('the later edit wins, whichever phone syncs last', async () => {
     owner.advanceClock(2_000);
     partner.advanceClock(1_000);
-    await renameBook(owner, 'Later');
-    await renameBook(partner, 'Earlier');
+    await owner.renameBook(bookId, 'Later');
+    await partner.renameBook(bookId, 'Earlier');
 
     await syncInOrder(owner, partner, owner);
 
@@ -53,15 +49,15 @@ describe('rule 4: conflicts', () => {
 test('rule 5: an edit on a slow clock beats the version that it was made from', async () => {
   partner.advanceClock(-365 * 24 * 60 * 60 * 1000);
 
-  await renameBook(partner, 'Edited');
+  await partner.renameBook(bookId, 'Edited');
   await syncInOrder(partner, owner);
 
   expect(listTitles(owner)).toEqual(['Edited']);
 });
 
 test('rule 6: an edit during a request stays pending and is sent next', async () => {
-  await renameBook(owner, 'First');
-  owner.interceptNextSyncRequest(runInFlight(() => renameBook(owner, 'Second')));
+  await owner.renameBook(bookId, 'First');
+  owner.interceptNextSyncRequest(runInFlight(() => owner.renameBook(bookId, 'Second')));
 
   await syncInOrder(owner, partner);
 

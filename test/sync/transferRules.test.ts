@@ -1,5 +1,4 @@
 import { removeMember } from '@/api/sharing';
-import { editBook } from '@/domain/commands/bookCommands';
 import { listRecords } from '@/domain/library/library';
 import { countPendingChanges } from '@/sync/selectors';
 
@@ -19,10 +18,6 @@ let bookId: string;
 beforeEach(async () => {
   ({ owner, partner, shelfId, bookId } = await createTestFamily(server));
 });
-
-function renameBook(phone: TestPhone, title: string) {
-  return phone.store.executeCommand(editBook, { bookId, fields: { title } });
-}
 
 function logManyReadings(phone: TestPhone, length: number, comment: string | null = null) {
   const reading = Array.from({ length }, () => buildReading({ bookId, comment }));
@@ -73,7 +68,7 @@ describe('rule 1: one shelf per request, in pages', () => {
     bookId = await owner.addBook(shelfId);
     await logManyReadings(owner, 1_000);
     await owner.runSync();
-    await renameBook(owner, 'Renamed');
+    await owner.renameBook(bookId, 'Renamed');
     await owner.runSync();
     partner.interceptNextSyncRequest(
       runInFlight(async () => partner.interceptNextSyncRequest(rejectAsOffline)),
@@ -125,7 +120,7 @@ describe('rule 10: invalid records', () => {
     await addInvalidBookWithReading();
     await owner.runSync();
 
-    await renameBook(owner, 'Valid');
+    await owner.renameBook(bookId, 'Valid');
     await syncInOrder(owner, partner);
 
     expect(partner.listVisibleReadings()).toHaveLength(1);

@@ -11,7 +11,7 @@ import {
 import { createHttpClient } from '@/api/httpClient';
 import { type AssignableRole, createInvite } from '@/api/sharing';
 import { getPhoneTimeZone } from '@/domain/calendarDate';
-import { addBook, type BookFields } from '@/domain/commands/bookCommands';
+import { addBook, type BookFields, editBook } from '@/domain/commands/bookCommands';
 import { addChild } from '@/domain/commands/childCommands';
 import { logReading, type ReadingInput } from '@/domain/commands/readingCommands';
 import { createDateFormatter } from '@/domain/dateFormatter';
@@ -152,6 +152,10 @@ export class TestPhone {
       fields: { ...DEFAULT_BOOK_FIELDS, ...fields },
     });
     return changes[0].record.id;
+  }
+
+  async renameBook(bookId: string, title: string): Promise<void> {
+    await this.store.executeCommand(editBook, { bookId, fields: { title } });
   }
 
   /** Returns the reading id. */

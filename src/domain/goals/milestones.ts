@@ -35,24 +35,23 @@ interface ShelfChange {
   shelfId: string;
   previous: Library;
   next: Library;
-  previousTotal: number;
-  nextTotal: number;
 }
 
 /** This runs after every "+1", so the totals rule out most cases before the readings are scanned. */
-function findReachedTarget(change: ShelfChange): number | null {
-  const { shelfId, previous, next, previousTotal, nextTotal } = change;
+function findReachedTarget({ shelfId, previous, next }: ShelfChange): number | null {
+  const nextTotal = getShelfTotal(next, shelfId);
   const [goal] = listGoals(next, shelfId);
   if (!goal || nextTotal < goal.target) return null;
   const range = toInstantRange({ startDate: goal.startDate, endDate: goal.deadline });
   const surplus = getShelfActivity(next, shelfId, range).total - goal.target;
-  if (surplus < 0 || surplus >= nextTotal - previousTotal) return null;
+  if (surplus < 0 || surplus >= nextTotal - getShelfTotal(previous, shelfId)) return null;
   return getShelfActivity(previous, shelfId, range).total < goal.target ? goal.target : null;
 }
 
-function findReachedTotal({ previousTotal, nextTotal }: ShelfChange): number | null {
+function findReachedTotal({ shelfId, previous, next }: ShelfChange): number | null {
+  const nextTotal = getShelfTotal(next, shelfId);
   const milestoneTotal = nextTotal - (nextTotal % MILESTONE_INTERVAL);
-  return milestoneTotal > previousTotal ? milestoneTotal : null;
+  return milestoneTotal > getShelfTotal(previous, shelfId) ? milestoneTotal : null;
 }
 
 /**
@@ -63,13 +62,7 @@ export function listMilestones(command: ExecutedCommand, library: Library): Mile
   return listShelvesWithOneNewRecord(command, library).flatMap((shelfId): Milestone[] => {
     const child = findChildShelf(library, shelfId)?.child;
     if (!child) return [];
-    const change = {
-      shelfId,
-      previous: command.previousLibrary,
-      next: library,
-      previousTotal: getShelfTotal(command.previousLibrary, shelfId),
-      nextTotal: getShelfTotal(library, shelfId),
-    };
+    const change = { shelfId, previous: command.previousLibrary, next: library };
     const target = findReachedTarget(change);
     if (target !== null) return [{ kind: 'goal', child, readingCount: target }];
     const total = findReachedTotal(change);
